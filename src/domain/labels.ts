@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+
+import { getTeamLineSide } from './lineKeys';
+import { getTeamName } from './sides';
+import type { PitchTotals } from './totals';
+import type { Game, Half, IsoDateTime, Pitcher, PitchingFor, PitchResult, Sport } from './types';
+
+export const SPORT_LABELS: Record<Sport, string> = { baseball: 'Baseball', softball: 'Softball' };
+export const PITCH_RESULT_LABELS: Record<PitchResult, string> = { ball: 'Ball', strike: 'Strike', foul: 'Foul', inPlay: 'In play' };
+
+const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
+
+export function formatOrdinal(value: number): string {
+    const isTeen = Math.floor(value / 10) % 10 === 1;
+    return `${value}${isTeen ? 'th' : (ORDINAL_SUFFIXES[value % 10] ?? 'th')}`;
+}
+
+/** Formats as "1 out" or "2 outs". */
+export function formatQuantity(count: number, singular: string, plural = `${singular}s`): string {
+    return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPitchCount(pitchCount: number): string {
+    return formatQuantity(pitchCount, 'pitch', 'pitches');
+}
+
+/** Formats as "Top of the 3rd". */
+export function describeHalfInning(inning: number, half: Half): string {
+    return `${half === 'top' ? 'Top' : 'Bottom'} of the ${formatOrdinal(inning)}`;
+}
+
+export function formatPercent(numerator: number, denominator: number): string {
+    return denominator === 0 ? '–' : `${Math.round((numerator * 100) / denominator)}%`;
+}
+
+/** Counts strikes, fouls and balls in play, as box scores do. */
+export function formatStrikePercent({ pitchCount, ballCount }: PitchTotals): string {
+    return formatPercent(pitchCount - ballCount, pitchCount);
+}
+
+/** Formats in box-score notation: 16 outs is "5.1". */
+export function formatInningsPitched(outCount: number): string {
+    return `${Math.floor(outCount / 3)}.${outCount % 3}`;
+}
+
+/** Formats in the local time zone, as "Sat, May 8 · 10:00 AM". */
+export function formatStartTime(startedAt: IsoDateTime): string {
+    return format(startedAt, 'EEE, MMM d · h:mm a');
+}
+
+/** Formats as "Otters at Comets", or "Bullpen". */
+export function formatGameTitle(game: Game): string {
+    return game.kind === 'bullpen' ? 'Bullpen' : `${game.awayName} at ${game.homeName}`;
+}
+
+export function formatPitchingFor(game: Pick<Game, 'homeName' | 'awayName'>, pitchingFor: PitchingFor): string {
+    return pitchingFor === 'both' ? 'Both teams' : getTeamName(game, pitchingFor);
+}
+
+export type PitchersById = Partial<Record<string, Pitcher>>;
+
+/** Returns the pitcher's name, "Deleted pitcher", or the name of a team line such as "Away pitching". */
+export function getLineName(lineKey: string, game: Game, pitchersById: PitchersById): string {
+    const teamSide = getTeamLineSide(lineKey);
+    if (!teamSide) return pitchersById[lineKey]?.name ?? 'Deleted pitcher';
+    return game.kind === 'bullpen' ? 'Unnamed pitcher' : `${getTeamName(game, teamSide)} pitching`;
+}

@@ -1,0 +1,31 @@
+import type { IsoDateTime, Pitch } from './types';
+
+/** One pitcher's work in one game, without the pitches after a suspension. */
+export interface Outing {
+    /** The time of the first pitch, which dates the outing. */
+    startedAt: IsoDateTime;
+    pitchCount: number;
+    /** One-based number, within the outing, of the first pitch to the last batter faced. */
+    lastBatterPitchNumber: number;
+    /** Half-innings with at least one pitch. */
+    inningCount: number;
+}
+
+export const MAX_OUTING_GAP_MS = 6 * 60 * 60 * 1000;
+
+/** Splits one pitcher's `pitches` of a game wherever more than `MAX_OUTING_GAP_MS` passes between two of them. */
+export function splitIntoOutings(pitches: Pitch[]): Outing[] {
+    const outings: Outing[] = [];
+    pitches.forEach((pitch, index) => {
+        const outing = outings.at(-1);
+        const previous = pitches[index - 1];
+        if (!outing || !previous || Date.parse(pitch.at) - Date.parse(previous.at) > MAX_OUTING_GAP_MS) {
+            outings.push({ startedAt: pitch.at, pitchCount: 1, lastBatterPitchNumber: 1, inningCount: 1 });
+            return;
+        }
+        outing.pitchCount += 1;
+        if (pitch.batterIndex !== previous.batterIndex) outing.lastBatterPitchNumber = outing.pitchCount;
+        if (pitch.inning !== previous.inning || pitch.half !== previous.half) outing.inningCount += 1;
+    });
+    return outings;
+}
