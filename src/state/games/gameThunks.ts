@@ -1,0 +1,78 @@
+import type { Correction } from '@/domain/corrections';
+import { MAX_PITCHES_PER_GAME } from '@/domain/limits';
+import { isPitchLogFull, type Play } from '@/domain/plays';
+import type { GameSetup } from '@/domain/types';
+
+import { noticeShown } from '../notice/noticeSlice';
+import { distanceUsed } from '../settings/settingsSlice';
+import type { AppThunk, RootState } from '../store';
+import { getTimestamp } from '../timestamp';
+import { selectGameRecord } from './gameSelectors';
+import {
+    endOfferDeclined,
+    gameEnded,
+    gameOptionsChanged,
+    gameResumed,
+    gameStarted,
+    lastActionUndone,
+    pitchLogCorrected,
+    playScored,
+    type GameOptions,
+} from './gamesSlice';
+
+const PITCH_LOG_FULL_MESSAGE = `Pitch not counted: a game holds ${MAX_PITCHES_PER_GAME.toLocaleString('en-US')} pitches. End this one and start another.`;
+
+function selectIsPitchLogFull(state: RootState, gameId: string): boolean {
+    const record = selectGameRecord(state, gameId);
+    return record !== undefined && isPitchLogFull(record);
+}
+
+/** Starts a game or a bullpen and returns its id. */
+export function startGame(setup: GameSetup): AppThunk<string> {
+    return (dispatch, _getState, services) => {
+        const gameId = services.createId();
+        dispatch(gameStarted({ gameId, setup, at: getTimestamp() }));
+        return gameId;
+    };
+}
+
+export function scorePlay(gameId: string, play: Play): AppThunk {
+    return (dispatch, getState, services) => {
+        if (play.type === 'pitch' && selectIsPitchLogFull(getState(), gameId)) dispatch(noticeShown(PITCH_LOG_FULL_MESSAGE));
+        else dispatch(playScored({ gameId, play, newPitchId: services.createId(), at: getTimestamp() }));
+    };
+}
+
+export function correctPitchLog(gameId: string, correction: Correction): AppThunk {
+    return (dispatch, getState, services) => {
+        const isRefused = correction.type === 'insertPitch' && selectIsPitchLogFull(getState(), gameId);
+        if (isRefused) dispatch(noticeShown(PITCH_LOG_FULL_MESSAGE));
+        else dispatch(pitchLogCorrected({ gameId, correction, newPitchId: services.createId(), at: getTimestamp() }));
+    };
+}
+
+export function undoLastAction(gameId: string): AppThunk {
+    return (dispatch) => dispatch(lastActionUndone({ gameId, at: getTimestamp() }));
+}
+
+export function declineEndOffer(gameId: string): AppThunk {
+    return (dispatch) => dispatch(endOfferDeclined({ gameId, at: getTimestamp() }));
+}
+
+export function changeGameOptions(gameId: string, options: GameOptions): AppThunk {
+    return (dispatch, getState) => {
+        dispatch(gameOptionsChanged({ gameId, options, at: getTimestamp() }));
+        const game = selectGameRecord(getState(), gameId)?.game;
+        if (game && options.distanceM !== undefined) {
+            dispatch(distanceUsed({ context: `${game.kind}:${game.sport}`, distanceM: options.distanceM }));
+        }
+    };
+}
+
+export function endGame(gameId: string): AppThunk {
+    return (dispatch) => dispatch(gameEnded({ gameId, at: getTimestamp() }));
+}
+
+export function resumeGame(gameId: string): AppThunk {
+    return (dispatch) => dispatch(gameResumed({ gameId, at: getTimestamp() }));
+}

@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RadarEntry } from '@/domain/types';
+
+import type { RootState } from '../store';
+
+const initialState: RadarEntry[] = [];
+
+const radarSlice = createSlice({
+    name: 'radar',
+    initialState,
+    reducers: {
+        radarEntrySaved(state, action: PayloadAction<RadarEntry>) {
+            state.push(action.payload);
+        },
+        radarEntryDeleted: (state, action: PayloadAction<string>) => state.filter((entry) => entry.id !== action.payload),
+        radarSessionCleared: () => initialState,
+        /** The payload is the whole session, merged with a backup's. */
+        radarSessionImported: (_state, action: PayloadAction<RadarEntry[]>) => action.payload,
+    },
+});
+
+export const { radarEntrySaved, radarEntryDeleted, radarSessionCleared, radarSessionImported } = radarSlice.actions;
+export const radarReducer = radarSlice.reducer;
+
+/** Oldest first. */
+export const selectRadarEntries = (state: RootState): RadarEntry[] => state.radar;
