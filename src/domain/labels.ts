@@ -8,6 +8,8 @@ import type { Game, Half, IsoDateTime, Pitcher, PitchingFor, PitchResult, Sport 
 export const SPORT_LABELS: Record<Sport, string> = { baseball: 'Baseball', softball: 'Softball' };
 export const PITCH_RESULT_LABELS: Record<PitchResult, string> = { ball: 'Ball', strike: 'Strike', foul: 'Foul', inPlay: 'In play' };
 
+export const PITCH_RESULT_INITIALS: Record<PitchResult, string> = { ball: 'B', strike: 'S', foul: 'F', inPlay: 'P' };
+
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
 
 export function formatOrdinal(value: number): string {

@@ -1,7 +1,9 @@
 import { getNamedPitcherIds } from './lineKeys';
 import type { GameRecord, Side } from './types';
 
-export type LimitLevel = 'normal' | 'warning' | 'reached';
+/** In order of severity. */
+export const LIMIT_LEVELS = ['normal', 'warning', 'reached'] as const;
+export type LimitLevel = (typeof LIMIT_LEVELS)[number];
 
 const WARNING_PERCENT = 85;
 

@@ -58,3 +58,17 @@ export function computeSpeedStatistics({ speedsKph, manualIndexes }: SpeedSeries
         latest: { speedKph: latestKph, isEstimate: manualIndexes.at(-1) !== speedCount - 1 },
     };
 }
+
+export function concatSpeedSeries(seriesList: SpeedSeries[]): SpeedSeries {
+    const result: SpeedSeries = { speedsKph: [], manualIndexes: [] };
+    for (const { speedsKph, manualIndexes } of seriesList) {
+        for (const index of manualIndexes) result.manualIndexes.push(result.speedsKph.length + index);
+        for (const speedKph of speedsKph) result.speedsKph.push(speedKph);
+    }
+    return result;
+}
+
+export function findLatestSpeed(pitches: Pitch[]): SpeedValue | null {
+    const pitch = pitches.findLast((candidate) => candidate.speedKph !== null);
+    return pitch ? getSpeedValue(pitch) : null;
+}

@@ -36,3 +36,9 @@ export function validateName(text: string, maxLength: number): true | string {
     if (length === 0) return 'Enter a name.';
     return length <= maxLength || `Use ${maxLength} characters or fewer.`;
 }
+
+/** Accepts a point or a comma as the decimal separator. Returns null unless `text` is an unsigned decimal number. */
+export function parseDecimal(text: string): number | null {
+    const digits = normalizeNumberText(text).replace(/[,٫．]/, '.');
+    return /^(\d+\.?\d*|\.\d+)$/.test(digits) ? Number(digits) : null;
+}

@@ -48,3 +48,14 @@ export function addTotals(a: PitchTotals, b: PitchTotals): PitchTotals {
         outCount: a.outCount + b.outCount,
     };
 }
+
+export interface InningPitchCount {
+    inning: number;
+    pitchCount: number;
+}
+
+export function countPitchesByInning(pitches: Pitch[]): InningPitchCount[] {
+    const countsByInning = new Map<number, number>();
+    for (const { inning } of pitches) countsByInning.set(inning, (countsByInning.get(inning) ?? 0) + 1);
+    return [...countsByInning].map(([inning, pitchCount]) => ({ inning, pitchCount })).sort((a, b) => a.inning - b.inning);
+}

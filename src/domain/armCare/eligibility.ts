@@ -1,0 +1,92 @@
+import { addLocalDays, getLocalDate } from '../localDates';
+import type { GameSummary } from '../summary';
+import type { LocalDate, Pitcher } from '../types';
+import { getRestDays, getRestRule, getRestRuleForSport, type RestRule } from './rules';
+import { computeDailyLoads, hasLoadOnPreviousDay, listRecentOutings, type DailyLoad, type DatedOuting } from './workload';
+
+/** The rest that one day's load requires. */
+export interface RestPeriod extends DailyLoad {
+    restDays: number;
+    /** True when the count needs no rest, but the next day would be the third in a row. */
+    isConsecutiveDayRest: boolean;
+    eligibleDate: LocalDate;
+}
+
+export interface RestStatus {
+    rule: RestRule;
+    isReady: boolean;
+    /** The period that ends last, or null when there is no recent outing. */
+    period: RestPeriod | null;
+}
+
+/** What a Report says about one pitcher's rest. */
+export interface GameRest {
+    /** Null when no rest is needed. */
+    eligibleDate: LocalDate | null;
+    /** The pitches of this game that rest is charged by, or null when that is all of them. */
+    chargedPitchCount: number | null;
+}
+
+function getRestPeriod(rule: RestRule, loads: DailyLoad[], load: DailyLoad): RestPeriod {
+    const countRestDays = getRestDays(rule, load.chargedCount);
+    const isConsecutiveDayRest = countRestDays === 0 && !rule.allowsRepeatOutings && hasLoadOnPreviousDay(loads, load.date);
+    const restDays = isConsecutiveDayRest ? 1 : countRestDays;
+    return { ...load, restDays, isConsecutiveDayRest, eligibleDate: addLocalDays(load.date, restDays + 1) };
+}
+
+function findLastEndingPeriod(rule: RestRule, outings: DatedOuting[]): RestPeriod | null {
+    const loads = computeDailyLoads(rule, outings);
+    const periods = loads.map((load) => getRestPeriod(rule, loads, load));
+    return periods.reduce<RestPeriod | null>(
+        (last, period) => (last && last.eligibleDate > period.eligibleDate ? last : period),
+        null,
+    );
+}
+
+export function computeRestStatus(rule: RestRule, outings: DatedOuting[], today: LocalDate): RestStatus {
+    const period = findLastEndingPeriod(rule, outings);
+    const earlierPeriod = findLastEndingPeriod(
+        rule,
+        outings.filter((outing) => outing.date < today),
+    );
+    const isOver = (candidate: RestPeriod | null): boolean => !candidate || candidate.eligibleDate <= today;
+    const canPitchAgainToday = rule.allowsRepeatOutings && period?.restDays === 0 && isOver(earlierPeriod);
+    return { rule, isReady: isOver(period) || canPitchAgainToday, period };
+}
+
+/** Returns null when `pitcher` has no age group. */
+export function getRestStatus(pitcher: Pitcher, summaries: GameSummary[], today: LocalDate): RestStatus | null {
+    const rule = getRestRule(pitcher.armCare);
+    return rule && computeRestStatus(rule, listRecentOutings(pitcher, summaries, today), today);
+}
+
+/** Returns the rest of `pitcher` after their last day in `summary`, or null when no rule applies. */
+export function getGameRest(pitcher: Pitcher, summary: GameSummary, otherSummaries: GameSummary[]): GameRest | null {
+    const rule = getRestRuleForSport(pitcher, summary.game.sport);
+    const line = summary.lines.find((candidate) => candidate.pitcherId === pitcher.id);
+    const outing = line?.outings.at(-1);
+    if (!rule || !line || !outing || summary.game.kind === 'bullpen') return null;
+
+    const date = getLocalDate(outing.startedAt);
+    const period = findLastEndingPeriod(rule, listRecentOutings(pitcher, [summary, ...otherSummaries], date));
+    const unchargedCount = rule.canFinishBatter ? outing.pitchCount - outing.lastBatterPitchNumber : 0;
+    return {
+        eligibleDate: period && period.eligibleDate > addLocalDays(date, 1) ? period.eligibleDate : null,
+        chargedPitchCount: unchargedCount > 0 ? line.totals.pitchCount - unchargedCount : null,
+    };
+}
+
+/** Returns true when deleting `summary` could let `pitcher` throw sooner, or more, than their rule allows. */
+export function isRestDependentOnGame(
+    pitcher: Pitcher,
+    summary: GameSummary,
+    otherSummaries: GameSummary[],
+    today: LocalDate,
+): boolean {
+    const rest = getGameRest(pitcher, summary, otherSummaries);
+    if (!rest) return false;
+    // An outing that needs no rest still counts toward today's max and toward three consecutive days.
+    const yesterday = addLocalDays(today, -1);
+    const outings = listRecentOutings({ ...pitcher, externalOutings: [] }, [summary], today);
+    return (rest.eligibleDate !== null && rest.eligibleDate > today) || outings.some((outing) => outing.date >= yesterday);
+}

@@ -1,0 +1,100 @@
+import { formatQuantity } from '../labels';
+import { getLocalDate } from '../localDates';
+import { MAX_OUTING_GAP_MS, splitIntoOutings, type Outing } from '../outings';
+import { getLimitLevel, type LimitLevel } from '../pitchLimit';
+import type { GameRecord, IsoDateTime, LocalDate, Pitch } from '../types';
+import { formatLoad, formatRestDays } from './restLabels';
+import { getRestDays, type RestRule } from './rules';
+import { computeDailyLoads, createDatedOuting, hasLoadOnPreviousDay, type DatedOuting } from './workload';
+
+/** One pitcher's work in a live game, seen from a moment in time. */
+export interface OutingProgress {
+    /** The day that the next pitch is charged to. */
+    date: LocalDate;
+    /** The outing that the next pitch continues, or null when that pitch starts one. */
+    currentOuting: Outing | null;
+    /** The outings of this game before a suspension. */
+    earlierOutings: DatedOuting[];
+    lastPitch: Pitch | null;
+}
+
+/** What a rest rule means for the pitcher on the mound. Pitch numbers count that pitcher's pitches in this game. */
+export interface OutingGuidance {
+    /** The pitch number at which the daily max is reached, or null when the rule counts innings. */
+    dailyPitchLimit: number | null;
+    /** The last pitch number of each rest tier. */
+    thresholdPitchNumbers: number[];
+    /** Always normal when the rule counts pitches. */
+    inningLimitLevel: LimitLevel;
+    advice: string;
+}
+
+export function getOutingProgress(record: GameRecord, pitcherId: string, now: IsoDateTime): OutingProgress {
+    const pitches = record.pitches.filter((pitch) => pitch.pitcherId === pitcherId);
+    const outings = splitIntoOutings(pitches).map((outing) => createDatedOuting(outing, record.game));
+    const lastPitch = pitches.at(-1) ?? null;
+    const isContinuing = lastPitch !== null && Date.parse(now) - Date.parse(lastPitch.at) <= MAX_OUTING_GAP_MS;
+    const currentOuting = isContinuing ? (outings.pop() ?? null) : null;
+    return { date: currentOuting?.date ?? getLocalDate(now), currentOuting, earlierOutings: outings, lastPitch };
+}
+
+function formatRestOwed(restDays: number): string {
+    return restDays === 0 ? 'no rest needed' : `${formatQuantity(restDays, 'day')} of rest`;
+}
+
+function getInningGuidance(rule: RestRule, { state }: GameRecord, progress: OutingProgress, earlierCount: number): OutingGuidance {
+    const { currentOuting, lastPitch } = progress;
+    const inningCount = earlierCount + (currentOuting?.inningCount ?? 0);
+    const isInningOpen = currentOuting !== null && lastPitch?.inning === state.inning && lastPitch.half === state.half;
+    const isLastAllowedInning = isInningOpen && inningCount === rule.dailyMax;
+    const restDays = getRestDays(rule, inningCount);
+    const threshold = rule.restThresholds[restDays];
+    const restAdvice =
+        threshold === undefined ? formatRestOwed(restDays) : `stop after ${threshold} for ${formatRestDays(restDays)}`;
+    return {
+        dailyPitchLimit: null,
+        thresholdPitchNumbers: [],
+        inningLimitLevel: isLastAllowedInning ? 'warning' : getLimitLevel(inningCount, rule.dailyMax),
+        advice: `${inningCount} of ${formatLoad(rule.dailyMax, 'innings')} today · ${restAdvice}`,
+    };
+}
+
+/** `otherOutings` are the pitcher's recent outings outside `record`. */
+export function getOutingGuidance(
+    rule: RestRule,
+    record: GameRecord,
+    progress: OutingProgress,
+    otherOutings: DatedOuting[],
+): OutingGuidance {
+    const { date, currentOuting, earlierOutings, lastPitch } = progress;
+    const loads = computeDailyLoads(rule, [...otherOutings, ...earlierOutings]);
+    const earlierCount = loads.find((load) => load.date === date)?.thrownCount ?? 0;
+    if (rule.unit === 'innings') return getInningGuidance(rule, record, progress, earlierCount);
+
+    const earlierGameCount = earlierOutings.reduce((sum, outing) => sum + outing.pitchCount, 0);
+    const convertToPitchNumber = (dailyCount: number): number => earlierGameCount + dailyCount - earlierCount;
+    const thrownCount = earlierCount + (currentOuting?.pitchCount ?? 0);
+    const chargedCount = rule.canFinishBatter && currentOuting ? earlierCount + currentOuting.lastBatterPitchNumber : thrownCount;
+    const isFinishingBatter = rule.canFinishBatter && currentOuting !== null && lastPitch?.batterIndex === record.state.batterIndex;
+    // After two consecutive days, even the lowest tier needs a day off.
+    const restDays = Math.max(getRestDays(rule, chargedCount), hasLoadOnPreviousDay(loads, date) ? 1 : 0);
+    const thresholds = rule.restThresholds.filter((threshold) => threshold < rule.dailyMax);
+
+    function getAdvice(): string {
+        const threshold = thresholds[restDays];
+        if (threshold === undefined || convertToPitchNumber(threshold) > (record.game.pitchLimit ?? Infinity)) {
+            const isMaxReachedOnBatter = isFinishingBatter && chargedCount <= rule.dailyMax && thrownCount >= rule.dailyMax;
+            return isMaxReachedOnBatter ? 'may finish this batter' : formatRestOwed(restDays);
+        }
+        const rest = formatRestDays(restDays);
+        if (thrownCount < threshold) return `stop at ${convertToPitchNumber(threshold)} for ${rest}`;
+        return isFinishingBatter ? `may finish this batter for ${rest}` : `stop now for ${rest}`;
+    }
+
+    return {
+        dailyPitchLimit: Math.max(0, convertToPitchNumber(rule.dailyMax)),
+        thresholdPitchNumbers: thresholds.map(convertToPitchNumber).filter((pitchNumber) => pitchNumber > 0),
+        inningLimitLevel: 'normal',
+        advice: getAdvice(),
+    };
+}

@@ -1,0 +1,54 @@
+import { getLocalDate } from './localDates';
+import { computeSpeedStatistics, concatSpeedSeries, type SpeedStatistics } from './speedSeries';
+import type { GameSummary, PitchingLine } from './summary';
+import { addTotals, EMPTY_TOTALS, type PitchTotals } from './totals';
+import type { Game, GameKind, LocalDate, Pitcher } from './types';
+
+/** One pitcher's line in one game or bullpen. */
+export interface Appearance {
+    game: Game;
+    line: PitchingLine;
+}
+
+export interface CareerTotals extends PitchTotals {
+    appearanceCount: number;
+}
+
+export interface Career {
+    /** Newest first. */
+    appearances: Appearance[];
+    totals: Record<GameKind | 'all', CareerTotals>;
+    speed: SpeedStatistics | null;
+}
+
+function sumAppearances(appearances: Appearance[]): CareerTotals {
+    const totals = appearances.reduce((sum, { line }) => addTotals(sum, line.totals), EMPTY_TOTALS);
+    return { ...totals, appearanceCount: appearances.length };
+}
+
+function findAppearance({ game, lines }: GameSummary, pitcherId: string): Appearance | null {
+    const line = lines.find((candidate) => candidate.pitcherId === pitcherId);
+    return line ? { game, line } : null;
+}
+
+/** `summaries` must be sorted newest first. */
+export function buildCareer(pitcherId: string, summaries: GameSummary[]): Career {
+    const appearances = summaries.map((summary) => findAppearance(summary, pitcherId)).filter((appearance) => appearance !== null);
+    return {
+        appearances,
+        totals: {
+            all: sumAppearances(appearances),
+            game: sumAppearances(appearances.filter(({ game }) => game.kind === 'game')),
+            bullpen: sumAppearances(appearances.filter(({ game }) => game.kind === 'bullpen')),
+        },
+        speed: computeSpeedStatistics(concatSpeedSeries(appearances.map(({ line }) => line.speeds).reverse())),
+    };
+}
+
+/** Returns the latest day on which `pitcher` threw in a game, here or elsewhere. `summaries` must be sorted newest first. */
+export function findLastGameDate(pitcher: Pitcher, summaries: GameSummary[]): LocalDate | null {
+    const lastGame = summaries.find((summary) => summary.game.kind === 'game' && findAppearance(summary, pitcher.id));
+    const outings = (lastGame && findAppearance(lastGame, pitcher.id)?.line.outings) ?? [];
+    const dates = [...outings.map(({ startedAt }) => getLocalDate(startedAt)), ...pitcher.externalOutings.map(({ date }) => date)];
+    return dates.sort().at(-1) ?? null;
+}

@@ -1,0 +1,119 @@
+import { format } from 'date-fns/format';
+
+import { getGameRest, type GameRest } from '../armCare/eligibility';
+import { formatDistance } from '../distance';
+import { formatGameTitle, formatPercent, formatPitchingFor, getLineName, SPORT_LABELS, type PitchersById } from '../labels';
+import { getPitchLineKey } from '../lineKeys';
+import { buildLineScore, type LineScore } from '../lineScore';
+import { formatGameStatus } from '../scoreboardLabels';
+import { computeSpeedStatistics, type SpeedStatistics } from '../speedSeries';
+import { groupPitchesByLine, summarizeGame, type GameSummary, type PitchingLine } from '../summary';
+import { countPitchesByInning, type InningPitchCount } from '../totals';
+import type { Game, GameRecord, Pitch, PitchingFor, SpeedUnit } from '../types';
+
+export interface ReportLine extends PitchingLine {
+    name: string;
+    speed: SpeedStatistics | null;
+    pitchesByInning: InningPitchCount[];
+    firstPitchStrikePercent: string;
+    rest: GameRest | null;
+}
+
+export interface ReportSection {
+    title: string;
+    lines: ReportLine[];
+}
+
+export interface PitchLogRow {
+    pitch: Pitch;
+    lineName: string;
+    /** One-based number of the pitch within its pitching line. */
+    linePitchNumber: number;
+}
+
+/** The one model behind the Report screen and its text, PDF and CSV. */
+export interface GameReport {
+    game: Game;
+    unit: SpeedUnit;
+    /** Such as "Otters at Comets" or "Bullpen: Mateo Ruiz". */
+    title: string;
+    /** The date, the sport and the distance. */
+    subtitle: string;
+    status: string;
+    /** Null for a bullpen. */
+    lineScore: LineScore | null;
+    /** The user's own team comes first. A bullpen has one section. */
+    sections: ReportSection[];
+    log: PitchLogRow[];
+    hasEstimates: boolean;
+}
+
+export interface ReportContext {
+    pitchersById: PitchersById;
+    /** Every other game, for rest days. */
+    otherSummaries: GameSummary[];
+    unit: SpeedUnit;
+}
+
+export const ESTIMATE_FOOTNOTE = 'Speeds marked ~ are tap-timed estimates.';
+
+export function buildPitchLog({ game, pitches }: GameRecord, pitchersById: PitchersById): PitchLogRow[] {
+    const pitchCountsByLine = new Map<string, number>();
+    return pitches.map((pitch) => {
+        const lineKey = getPitchLineKey(pitch);
+        const linePitchNumber = (pitchCountsByLine.get(lineKey) ?? 0) + 1;
+        pitchCountsByLine.set(lineKey, linePitchNumber);
+        return { pitch, lineName: getLineName(lineKey, game, pitchersById), linePitchNumber };
+    });
+}
+
+function formatFirstPitchStrikePercent(linePitches: Pitch[], gamePitches: Pitch[]): string {
+    const firstPitches = linePitches.filter((pitch) => gamePitches[pitch.seq - 2]?.batterIndex !== pitch.batterIndex);
+    return formatPercent(firstPitches.filter((pitch) => pitch.result !== 'ball').length, firstPitches.length);
+}
+
+function groupIntoSections(game: Game, lines: ReportLine[]): ReportSection[] {
+    const groups = new Set<PitchingFor>([game.pitchingFor, 'both', 'away', 'home']);
+    return [...groups]
+        .map((pitchingFor) => ({
+            title: game.kind === 'bullpen' ? 'Pitching' : `${formatPitchingFor(game, pitchingFor)} pitching`,
+            lines: lines.filter((line) => line.pitchingFor === pitchingFor),
+        }))
+        .filter((section) => section.lines.length > 0);
+}
+
+function formatReportTitle(game: Game, lines: ReportLine[]): string {
+    const [firstLine] = lines;
+    if (game.kind === 'game' || !firstLine) return formatGameTitle(game);
+    return `${formatGameTitle(game)}: ${lines.length === 1 ? firstLine.name : `${lines.length} pitchers`}`;
+}
+
+export function buildGameReport(record: GameRecord, { pitchersById, otherSummaries, unit }: ReportContext): GameReport {
+    const { game, state, pitches } = record;
+    const summary = summarizeGame(record);
+    const pitchesByLine = groupPitchesByLine(pitches);
+    const lines = summary.lines.map((line): ReportLine => {
+        const linePitches = pitchesByLine.get(line.key) ?? [];
+        const pitcher = pitchersById[line.key];
+        return {
+            ...line,
+            name: getLineName(line.key, game, pitchersById),
+            speed: computeSpeedStatistics(line.speeds),
+            pitchesByInning: countPitchesByInning(linePitches),
+            firstPitchStrikePercent: formatFirstPitchStrikePercent(linePitches, pitches),
+            rest: pitcher ? getGameRest(pitcher, summary, otherSummaries) : null,
+        };
+    });
+    const startTime = format(game.startedAt, "EEE, MMM d, yyyy 'at' h:mm a");
+    return {
+        game,
+        unit,
+        title: formatReportTitle(game, lines),
+        subtitle: `${startTime}. ${SPORT_LABELS[game.sport]}, ${formatDistance(game.distanceM, unit)}.`,
+        status: formatGameStatus(game, summary.inningsPlayed),
+        lineScore: game.kind === 'game' ? buildLineScore(game, state) : null,
+        sections: groupIntoSections(game, lines),
+        log: buildPitchLog(record, pitchersById),
+        hasEstimates: pitches.some((pitch) => pitch.speedSource === 'timed'),
+    };
+}
