@@ -67,6 +67,11 @@ export interface Display {
     keepAwake(): Unsubscribe;
 }
 
+export interface BackButton {
+    /** Gives Android's back button to `handler` until the returned function is called. The latest handler wins. */
+    interceptPress(handler: () => void): Unsubscribe;
+}
+
 /** Everything that the app needs from the device. Each entry point builds one. */
 export interface Services {
     storage: KeyValueStorage;
@@ -75,5 +80,6 @@ export interface Services {
     filePicker: FilePicker;
     haptics: Haptics;
     display: Display;
+    backButton: BackButton;
     createId(): string;
 }

@@ -9,7 +9,13 @@ const selectRecords = (state: RootState): Record<string, GameRecord> => state.ga
 const selectSummaries = (state: RootState): Record<string, GameSummary> => state.games.summaries;
 
 /** Returns undefined for an unknown game, and for a final game that is not loaded. */
-export const selectGameRecord = (state: RootState, gameId: string): GameRecord | undefined => state.games.records[gameId];
+export const selectGameRecord = (state: RootState, gameId: string): GameRecord | undefined =>
+    Object.hasOwn(state.games.records, gameId) ? state.games.records[gameId] : undefined;
+
+export const selectGame = (state: RootState, gameId: string): Game | undefined =>
+    (selectGameRecord(state, gameId) ?? state.games.summaries[gameId])?.game;
+
+export const selectGameIds = (state: RootState): string[] => Object.keys({ ...state.games.summaries, ...state.games.records });
 
 /** Newest first. The result changes with every play. */
 export const selectLiveRecords = createSelector([selectRecords], (records): GameRecord[] =>

@@ -1,9 +1,11 @@
 import type { Correction } from '@/domain/corrections';
 import { MAX_PITCHES_PER_GAME } from '@/domain/limits';
 import { isPitchLogFull, type Play } from '@/domain/plays';
-import type { GameSetup } from '@/domain/types';
+import type { GameRecord, GameSetup } from '@/domain/types';
 
 import { noticeShown } from '../notice/noticeSlice';
+import { GAME_DOCUMENT, getGameKey } from '../persistence/documents';
+import { gameReadFailed } from '../persistence/storageStatusSlice';
 import { distanceUsed } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../store';
 import { getTimestamp } from '../timestamp';
@@ -11,6 +13,7 @@ import { selectGameRecord } from './gameSelectors';
 import {
     endOfferDeclined,
     gameEnded,
+    gameLoaded,
     gameOptionsChanged,
     gameResumed,
     gameStarted,
@@ -75,4 +78,22 @@ export function endGame(gameId: string): AppThunk {
 
 export function resumeGame(gameId: string): AppThunk {
     return (dispatch) => dispatch(gameResumed({ gameId, at: getTimestamp() }));
+}
+
+/** Resolves to the record in memory, else the stored one, else null after recording the read error. */
+export function readGameRecord(gameId: string): AppThunk<Promise<GameRecord | null>> {
+    return async (dispatch, getState, { documentStore }) => {
+        const loadedRecord = selectGameRecord(getState(), gameId);
+        if (loadedRecord) return loadedRecord;
+        const { data: record, error } = await documentStore.readDocument(getGameKey(gameId), GAME_DOCUMENT);
+        if (!record) dispatch(gameReadFailed({ gameId, error: error ?? 'readFailed' }));
+        return record;
+    };
+}
+
+export function loadGame(gameId: string): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        const record = await dispatch(readGameRecord(gameId));
+        if (record) dispatch(gameLoaded(record));
+    };
 }

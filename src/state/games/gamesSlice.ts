@@ -67,6 +67,24 @@ const gamesSlice = createSlice({
             delete state.records[gameId];
             delete state.summaries[gameId];
         },
+        gameLoaded(state, { payload: record }: PayloadAction<GameRecord>) {
+            // While it was read, the game may have been deleted, or loaded by another screen and changed.
+            if (state.summaries[record.game.id]) state.records[record.game.id] ??= record;
+        },
+        gamesImported(state, { payload: records }: PayloadAction<GameRecord[]>) {
+            for (const record of records) {
+                state.records[record.game.id] = record;
+                if (record.game.status === 'final') state.summaries[record.game.id] = summarizeGame(record);
+                else delete state.summaries[record.game.id];
+            }
+        },
+        /** Frees the memory of saved records. One that has changed since it was saved stays. */
+        finalRecordsEvicted(state, { payload: records }: PayloadAction<GameRecord[]>) {
+            for (const record of records) {
+                const isUnchanged = original(state)?.records[record.game.id] === record;
+                if (isUnchanged && record.game.status === 'final') delete state.records[record.game.id];
+            }
+        },
     },
 });
 
@@ -83,5 +101,8 @@ export const {
     gameEnded,
     gameResumed,
     gameDeleted,
+    gameLoaded,
+    gamesImported,
+    finalRecordsEvicted,
 } = gamesSlice.actions;
 export const gamesReducer = gamesSlice.reducer;

@@ -1,11 +1,26 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PitchersById } from '@/domain/labels';
-import type { Pitcher } from '@/domain/types';
+import { mergeRosters } from '@/domain/storage/merge';
+import type { ExternalOuting, IsoDateTime, Pitcher } from '@/domain/types';
 
 import type { RootState } from '../store';
 
+export type PitcherDetails = Pick<Pitcher, 'name' | 'throws' | 'armCare'>;
+
+interface PitcherEvent {
+    pitcherId: string;
+    at: IsoDateTime;
+}
+
 const initialState: Pitcher[] = [];
+
+function updatePitcher(roster: Pitcher[], { pitcherId, at }: PitcherEvent, update: (pitcher: Pitcher) => void): void {
+    const pitcher = roster.find((candidate) => candidate.id === pitcherId);
+    if (!pitcher) return;
+    update(pitcher);
+    pitcher.updatedAt = at;
+}
 
 const pitchersSlice = createSlice({
     name: 'pitchers',
@@ -14,13 +29,24 @@ const pitchersSlice = createSlice({
         pitcherAdded(state, action: PayloadAction<Pitcher>) {
             state.push(action.payload);
         },
+        pitcherEdited(state, { payload }: PayloadAction<PitcherEvent & { details: PitcherDetails }>) {
+            updatePitcher(state, payload, (pitcher) => Object.assign(pitcher, payload.details));
+        },
         pitcherDeleted: (state, action: PayloadAction<string>) => state.filter((pitcher) => pitcher.id !== action.payload),
-        /** The payload is the whole roster, merged with a backup's. */
-        rosterImported: (_state, action: PayloadAction<Pitcher[]>) => action.payload,
+        externalOutingAdded(state, { payload }: PayloadAction<PitcherEvent & { outing: ExternalOuting }>) {
+            updatePitcher(state, payload, (pitcher) => pitcher.externalOutings.push(payload.outing));
+        },
+        externalOutingDeleted(state, { payload }: PayloadAction<PitcherEvent & { outingId: string }>) {
+            updatePitcher(state, payload, (pitcher) => {
+                pitcher.externalOutings = pitcher.externalOutings.filter((outing) => outing.id !== payload.outingId);
+            });
+        },
+        rosterImported: (state, action: PayloadAction<Pitcher[]>) => mergeRosters(state, action.payload),
     },
 });
 
-export const { pitcherAdded, pitcherDeleted, rosterImported } = pitchersSlice.actions;
+export const { pitcherAdded, pitcherEdited, pitcherDeleted, externalOutingAdded, externalOutingDeleted, rosterImported } =
+    pitchersSlice.actions;
 export const pitchersReducer = pitchersSlice.reducer;
 
 const selectRoster = (state: RootState): Pitcher[] => state.pitchers;

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { mergeRadarSessions } from '@/domain/storage/merge';
 import type { RadarEntry } from '@/domain/types';
 
 import type { RootState } from '../store';
@@ -15,8 +16,7 @@ const radarSlice = createSlice({
         },
         radarEntryDeleted: (state, action: PayloadAction<string>) => state.filter((entry) => entry.id !== action.payload),
         radarSessionCleared: () => initialState,
-        /** The payload is the whole session, merged with a backup's. */
-        radarSessionImported: (_state, action: PayloadAction<RadarEntry[]>) => action.payload,
+        radarSessionImported: (state, action: PayloadAction<RadarEntry[]>) => mergeRadarSessions(state, action.payload),
     },
 });
 
