@@ -3,12 +3,18 @@ import { format } from 'date-fns/format';
 import { getTeamLineSide } from './lineKeys';
 import { getTeamName } from './sides';
 import type { PitchTotals } from './totals';
-import type { Game, Half, IsoDateTime, Pitcher, PitchingFor, PitchResult, Sport } from './types';
+import type { Game, GameKind, Half, IsoDateTime, Pitcher, PitchingFor, PitchResult, Sport } from './types';
 
+export const GAME_KIND_NOUNS: Record<GameKind, string> = { game: 'game', bullpen: 'session' };
 export const SPORT_LABELS: Record<Sport, string> = { baseball: 'Baseball', softball: 'Softball' };
 export const PITCH_RESULT_LABELS: Record<PitchResult, string> = { ball: 'Ball', strike: 'Strike', foul: 'Foul', inPlay: 'In play' };
 
 export const PITCH_RESULT_INITIALS: Record<PitchResult, string> = { ball: 'B', strike: 'S', foul: 'F', inPlay: 'P' };
+
+export const PITCH_RESULTS: Record<GameKind, PitchResult[]> = {
+    game: ['ball', 'strike', 'foul', 'inPlay'],
+    bullpen: ['ball', 'strike'],
+};
 
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
 
@@ -38,6 +44,16 @@ export function formatPercent(numerator: number, denominator: number): string {
 /** Counts strikes, fouls and balls in play, as box scores do. */
 export function formatStrikePercent({ pitchCount, ballCount }: PitchTotals): string {
     return formatPercent(pitchCount - ballCount, pitchCount);
+}
+
+/** Returns counts that add up to `totals.pitchCount`. A bullpen has only strikes and balls. */
+export function listResultCounts(totals: PitchTotals, kind: GameKind): { result: PitchResult; count: number; label: string }[] {
+    const { strikeCount, foulCount, inPlayCount, ballCount } = totals;
+    const strikes = { result: 'strike', count: strikeCount, label: formatQuantity(strikeCount, 'strike') } as const;
+    const fouls = { result: 'foul', count: foulCount, label: formatQuantity(foulCount, 'foul') } as const;
+    const inPlay = { result: 'inPlay', count: inPlayCount, label: `${inPlayCount} in play` } as const;
+    const balls = { result: 'ball', count: ballCount, label: formatQuantity(ballCount, 'ball') } as const;
+    return kind === 'game' ? [strikes, fouls, inPlay, balls] : [strikes, balls];
 }
 
 /** Formats in box-score notation: 16 outs is "5.1". */

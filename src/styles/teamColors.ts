@@ -1,5 +1,8 @@
 import type { Side } from '@/domain/types';
 
+import { blendColors, computeContrastRatio } from './contrast';
+import { palette } from './palette';
+
 export interface TeamColor {
     name: string;
     value: string;
@@ -27,3 +30,9 @@ export const TEAM_COLORS: TeamColor[] = [
     { name: 'White', value: '#ffffff' },
     { name: 'Lime', value: '#a3e635' },
 ];
+
+/** Returns the panel color behind a team's score. A dark uniform needs more of its color to show on navy. */
+export function getTeamTint(teamColor: string): string {
+    const isDark = computeContrastRatio(teamColor, palette.navy) < 3;
+    return blendColors(palette.navy, teamColor, isDark ? 0.6 : 0.2);
+}

@@ -5,6 +5,7 @@ import {
     formatStrikePercent,
     PITCH_RESULT_INITIALS,
     PITCH_RESULT_LABELS,
+    PITCH_RESULTS,
 } from '../labels';
 import { getPitchLineKey } from '../lineKeys';
 import type { LineScore } from '../lineScore';
@@ -126,7 +127,6 @@ function splitIntoStints(log: PitchLogRow[]): { firstRow: PitchLogRow; rows: Pit
 }
 
 function renderPitchLog({ game, log, unit }: GameReport): Markup {
-    const legendResults: PitchResult[] = game.kind === 'game' ? ['ball', 'strike', 'foul', 'inPlay'] : ['ball', 'strike'];
     const stints = splitIntoStints(log).map(({ firstRow, rows }) => {
         const halfInning = game.kind === 'game' && `${describeHalfInning(firstRow.pitch.inning, firstRow.pitch.half)}, `;
         const pitches = rows.map(({ pitch }) => {
@@ -141,7 +141,9 @@ function renderPitchLog({ game, log, unit }: GameReport): Markup {
         </div>`;
     });
     return html`<h2>Pitch log</h2>
-        <div class="pitches legend">${legendResults.map((result) => renderPitch(result, PITCH_RESULT_LABELS[result]))}</div>
+        <div class="pitches legend">
+            ${PITCH_RESULTS[game.kind].map((result) => renderPitch(result, PITCH_RESULT_LABELS[result]))}
+        </div>
         ${stints}`;
 }
 

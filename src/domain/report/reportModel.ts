@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import { getGameRest, type GameRest } from '../armCare/eligibility';
 import { formatDistance } from '../distance';
+import { describePitchers } from '../gameCardText';
 import { formatGameTitle, formatPercent, formatPitchingFor, getLineName, SPORT_LABELS, type PitchersById } from '../labels';
 import { getPitchLineKey } from '../lineKeys';
 import { buildLineScore, type LineScore } from '../lineScore';
@@ -82,10 +83,9 @@ function groupIntoSections(game: Game, lines: ReportLine[]): ReportSection[] {
         .filter((section) => section.lines.length > 0);
 }
 
-function formatReportTitle(game: Game, lines: ReportLine[]): string {
-    const [firstLine] = lines;
-    if (game.kind === 'game' || !firstLine) return formatGameTitle(game);
-    return `${formatGameTitle(game)}: ${lines.length === 1 ? firstLine.name : `${lines.length} pitchers`}`;
+function formatReportTitle(summary: GameSummary, pitchersById: PitchersById): string {
+    const pitchers = summary.game.kind === 'bullpen' ? describePitchers(summary, pitchersById) : null;
+    return `${formatGameTitle(summary.game)}${pitchers ? `: ${pitchers}` : ''}`;
 }
 
 export function buildGameReport(record: GameRecord, { pitchersById, otherSummaries, unit }: ReportContext): GameReport {
@@ -108,7 +108,7 @@ export function buildGameReport(record: GameRecord, { pitchersById, otherSummari
     return {
         game,
         unit,
-        title: formatReportTitle(game, lines),
+        title: formatReportTitle(summary, pitchersById),
         subtitle: `${startTime}. ${SPORT_LABELS[game.sport]}, ${formatDistance(game.distanceM, unit)}.`,
         status: formatGameStatus(game, summary.inningsPlayed),
         lineScore: game.kind === 'game' ? buildLineScore(game, state) : null,

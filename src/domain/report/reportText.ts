@@ -2,7 +2,14 @@ import { format } from 'date-fns/format';
 
 import { describeGameRest } from '../armCare/restLabels';
 import { formatDistance } from '../distance';
-import { formatInningsPitched, formatOrdinal, formatPitchCount, formatQuantity, formatStrikePercent } from '../labels';
+import {
+    formatInningsPitched,
+    formatOrdinal,
+    formatPitchCount,
+    formatQuantity,
+    formatStrikePercent,
+    listResultCounts,
+} from '../labels';
 import type { LineScore } from '../lineScore';
 import { describeScore } from '../scoreboardLabels';
 import { getTeamName, getTeamRuns, SIDES } from '../sides';
@@ -39,8 +46,7 @@ function formatSpeedStatistics({ median, average, max, speedCount }: SpeedStatis
 function formatPitchingLine(line: ReportLine, { game, unit }: GameReport): string {
     const { totals } = line;
     const isGame = game.kind === 'game';
-    const counts = [formatQuantity(totals.strikeCount, 'strike'), formatQuantity(totals.ballCount, 'ball')];
-    if (isGame) counts.push(formatQuantity(totals.foulCount, 'foul'), `${totals.inPlayCount} in play`);
+    const counts = listResultCounts(totals, game.kind).map(({ label }) => label);
     const inningCounts = line.pitchesByInning.map(({ inning, pitchCount }) => `${pitchCount} (${formatOrdinal(inning)})`);
     return joinLines([
         `${line.name}: ${formatPitchCount(totals.pitchCount)}`,

@@ -12,8 +12,11 @@ const selectSummaries = (state: RootState): Record<string, GameSummary> => state
 export const selectGameRecord = (state: RootState, gameId: string): GameRecord | undefined =>
     Object.hasOwn(state.games.records, gameId) ? state.games.records[gameId] : undefined;
 
+export const selectFinalSummary = (state: RootState, gameId: string): GameSummary | undefined =>
+    Object.hasOwn(state.games.summaries, gameId) ? state.games.summaries[gameId] : undefined;
+
 export const selectGame = (state: RootState, gameId: string): Game | undefined =>
-    (selectGameRecord(state, gameId) ?? state.games.summaries[gameId])?.game;
+    (selectGameRecord(state, gameId) ?? selectFinalSummary(state, gameId))?.game;
 
 export const selectGameIds = (state: RootState): string[] => Object.keys({ ...state.games.summaries, ...state.games.records });
 

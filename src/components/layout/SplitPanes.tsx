@@ -1,0 +1,61 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout, type Layout } from '@/hooks/useLayout';
+import { useColors } from '@/styles/theme';
+
+import { NavyPanel } from './NavyPanel';
+
+interface SplitPanesProps {
+    /** The navy pane. It starts with a `StackHeader`. */
+    display: ReactNode;
+    controls: ReactNode;
+}
+
+interface PaneMetrics {
+    displayWidth: number;
+    controlsPadding: number;
+    bottomPadding: number;
+}
+
+export function getPaneMetrics({ width, height, isWide, isTablet }: Layout, bottomInset: number): PaneMetrics {
+    const controlsPadding = isTablet ? 20 : 12;
+    const displayShare = isTablet && width > height ? 0.58 : 0.5;
+    return {
+        displayWidth: isWide ? width * displayShare : width,
+        controlsPadding,
+        bottomPadding: Math.max(bottomInset, controlsPadding),
+    };
+}
+
+/** Puts the display above the controls on a portrait phone, and beside them on tablets and landscape phones. */
+export function SplitPanes({ display, controls }: SplitPanesProps): ReactElement {
+    const colors = useColors();
+    const layout = useLayout();
+    const insets = useSafeAreaInsets();
+    const { isWide } = layout;
+    const { displayWidth, controlsPadding, bottomPadding } = getPaneMetrics(layout, insets.bottom);
+    const displayInsets = useMemo(() => (isWide ? { ...insets, right: 0 } : insets), [insets, isWide]);
+    const controlsInsets = {
+        paddingTop: isWide ? insets.top + controlsPadding : 8,
+        paddingRight: insets.right + controlsPadding,
+        paddingBottom: bottomPadding,
+        paddingLeft: controlsPadding,
+    };
+    return (
+        <View style={[styles.fill, isWide && styles.row, { backgroundColor: colors.background }]}>
+            <NavyPanel style={[styles.display, isWide ? { width: displayWidth, paddingBottom: insets.bottom } : styles.fill]}>
+                <SafeAreaInsetsContext value={displayInsets}>{display}</SafeAreaInsetsContext>
+            </NavyPanel>
+            <View style={[styles.controls, isWide && styles.fill, controlsInsets]}>{controls}</View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    row: { flexDirection: 'row' },
+    display: { overflow: 'hidden' },
+    controls: { justifyContent: 'flex-end' },
+});

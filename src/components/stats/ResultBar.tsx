@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listResultCounts } from '@/domain/labels';
+import type { PitchTotals } from '@/domain/totals';
+import type { GameKind } from '@/domain/types';
+import { PITCH_RESULT_COLORS } from '@/styles/palette';
+
+import { AppText } from '../common/AppText';
+
+interface ResultBarProps {
+    totals: PitchTotals;
+    kind: GameKind;
+}
+
+/** Shows how the pitches divide into strikes, fouls, balls in play and balls. */
+export function ResultBar({ totals, kind }: ResultBarProps): ReactElement {
+    const resultCounts = listResultCounts(totals, kind);
+    return (
+        <>
+            <View aria-hidden style={styles.bar}>
+                {resultCounts
+                    .filter(({ count }) => count > 0)
+                    .map(({ result, count }) => (
+                        <View
+                            key={result}
+                            style={[styles.segment, { flex: count, backgroundColor: PITCH_RESULT_COLORS[result].background }]}
+                        />
+                    ))}
+            </View>
+            <View style={styles.legend}>
+                {resultCounts.map(({ result, label }) => (
+                    <View key={result} style={styles.legendItem}>
+                        <View style={[styles.segment, { backgroundColor: PITCH_RESULT_COLORS[result].background }]} />
+                        <AppText variant="caption" tone="muted">
+                            {label}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', gap: 2 },
+    segment: { minWidth: 8, height: 8, borderRadius: 4 },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+
+export interface Stat {
+    label: string;
+    value: string | number;
+}
+
+interface TileStyle {
+    valueSize?: number;
+    /** Overrides the theme's colors for the values and the labels. */
+    color?: string;
+}
+
+interface StatTilesProps extends TileStyle {
+    stats: Stat[];
+}
+
+const StatTile = memo(function StatTile({ label, value, valueSize, color }: Stat & TileStyle): ReactElement {
+    return (
+        <View accessible aria-label={`${label}: ${String(value).replace('~', 'about ')}`} style={styles.tile}>
+            <AppText variant="numeral" size={valueSize} color={color} numberOfLines={1}>
+                {value}
+            </AppText>
+            <AppText variant="label" tone="muted" color={color} isCentered>
+                {label}
+            </AppText>
+        </View>
+    );
+});
+
+export function StatTiles({ stats, ...tileStyle }: StatTilesProps): ReactElement {
+    return (
+        <View style={styles.row}>
+            {stats.map((stat) => (
+                <StatTile key={stat.label} {...stat} {...tileStyle} />
+            ))}
+        </View>
+    );
+}
+
+export function StatCard({ stats }: Pick<StatTilesProps, 'stats'>): ReactElement {
+    return (
+        <Card style={styles.card}>
+            <StatTiles stats={stats} valueSize={28} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 4 },
+    tile: { minWidth: 32, flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+    card: { paddingHorizontal: 8, paddingVertical: 8 },
+});
