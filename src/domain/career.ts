@@ -1,8 +1,7 @@
-import { getLocalDate } from './localDates';
 import { computeSpeedStatistics, concatSpeedSeries, type SpeedStatistics } from './speedSeries';
 import type { GameSummary, PitchingLine } from './summary';
 import { addTotals, EMPTY_TOTALS, type PitchTotals } from './totals';
-import type { Game, GameKind, LocalDate, Pitcher } from './types';
+import type { Game, GameKind } from './types';
 
 /** One pitcher's line in one game or bullpen. */
 export interface Appearance {
@@ -43,12 +42,4 @@ export function buildCareer(pitcherId: string, summaries: GameSummary[]): Career
         },
         speed: computeSpeedStatistics(concatSpeedSeries(appearances.map(({ line }) => line.speeds).reverse())),
     };
-}
-
-/** Returns the latest day on which `pitcher` threw in a game, here or elsewhere. `summaries` must be sorted newest first. */
-export function findLastGameDate(pitcher: Pitcher, summaries: GameSummary[]): LocalDate | null {
-    const lastGame = summaries.find((summary) => summary.game.kind === 'game' && findAppearance(summary, pitcher.id));
-    const outings = (lastGame && findAppearance(lastGame, pitcher.id)?.line.outings) ?? [];
-    const dates = [...outings.map(({ startedAt }) => getLocalDate(startedAt)), ...pitcher.externalOutings.map(({ date }) => date)];
-    return dates.sort().at(-1) ?? null;
 }

@@ -5,12 +5,15 @@ import { getFieldingHalf, getFieldingSide } from './sides';
 import type { GameRecord, GameState, Pitch, PitchResult, Side } from './types';
 import { commitChange, createInsertEdit, createRemoveEdit, createUpdateEdit, type PitchLogEdit } from './undo';
 
-interface PitchInsertion {
-    type: 'insertPitch';
-    result: PitchResult;
+export interface InsertionTarget {
     pitcherId: string | null;
     /** After an existing pitch, whose inning, batter and time it takes, or at the end of the log for a fielding side. */
     position: { afterPitchId: string } | { side: Side };
+}
+
+interface PitchInsertion extends InsertionTarget {
+    type: 'insertPitch';
+    result: PitchResult;
 }
 
 interface PitchReassignment {

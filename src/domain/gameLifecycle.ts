@@ -1,8 +1,20 @@
 import { assignPitcher } from './scoring';
+import { getOppositeSide } from './sides';
 import type { GameRecord, GameSetup, GameState, IsoDateTime, Side, Sport } from './types';
 
 export const DEFAULT_INNINGS: Record<Sport, number> = { baseball: 9, softball: 7 };
 export const DEFAULT_TEAM_NAMES: Record<Side, string> = { home: 'Home', away: 'Away' };
+
+/** Returns the changes that exchange home and away. The pitcher stays with their team, and a default name with its side. */
+export function swapTeams({ homeName, awayName, homeColor, awayColor, pitchingFor }: GameSetup): Partial<GameSetup> {
+    return {
+        homeName: awayName === DEFAULT_TEAM_NAMES.away ? DEFAULT_TEAM_NAMES.home : awayName,
+        awayName: homeName === DEFAULT_TEAM_NAMES.home ? DEFAULT_TEAM_NAMES.away : homeName,
+        homeColor: awayColor,
+        awayColor: homeColor,
+        pitchingFor: pitchingFor === 'both' ? 'both' : getOppositeSide(pitchingFor),
+    };
+}
 
 export function createGameRecord(gameId: string, setup: GameSetup, startedAt: IsoDateTime): GameRecord {
     const state: GameState = {

@@ -6,6 +6,8 @@ import type { PitchTotals } from './totals';
 import type { Game, GameKind, Half, IsoDateTime, Pitcher, PitchingFor, PitchResult, Sport } from './types';
 
 export const GAME_KIND_NOUNS: Record<GameKind, string> = { game: 'game', bullpen: 'session' };
+export const THROWS_LABELS: Record<Pitcher['throws'], string> = { R: 'Right-handed', L: 'Left-handed' };
+export const HALF_LABELS: Record<Half, string> = { top: 'Top', bottom: 'Bottom' };
 export const SPORT_LABELS: Record<Sport, string> = { baseball: 'Baseball', softball: 'Softball' };
 export const PITCH_RESULT_LABELS: Record<PitchResult, string> = { ball: 'Ball', strike: 'Strike', foul: 'Foul', inPlay: 'In play' };
 
@@ -34,7 +36,12 @@ export function formatPitchCount(pitchCount: number): string {
 
 /** Formats as "Top of the 3rd". */
 export function describeHalfInning(inning: number, half: Half): string {
-    return `${half === 'top' ? 'Top' : 'Bottom'} of the ${formatOrdinal(inning)}`;
+    return `${HALF_LABELS[half]} of the ${formatOrdinal(inning)}`;
+}
+
+/** Formats as "Top 3rd". */
+export function formatHalfInning(inning: number, half: Half): string {
+    return `${HALF_LABELS[half]} ${formatOrdinal(inning)}`;
 }
 
 export function formatPercent(numerator: number, denominator: number): string {
@@ -64,6 +71,10 @@ export function formatInningsPitched(outCount: number): string {
 /** Formats in the local time zone, as "Sat, May 8 · 10:00 AM". */
 export function formatStartTime(startedAt: IsoDateTime): string {
     return format(startedAt, 'EEE, MMM d · h:mm a');
+}
+
+export function formatMonth(instant: IsoDateTime): string {
+    return format(instant, 'MMMM yyyy');
 }
 
 /** Formats as "Otters at Comets", or "Bullpen". */

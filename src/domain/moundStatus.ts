@@ -51,6 +51,12 @@ export function describePitchProgress({ totals: { pitchCount }, pitchLimit }: Mo
     return pitchLimit === null ? formatPitchCount(pitchCount) : `${pitchCount} of ${formatPitchCount(pitchLimit)}`;
 }
 
+/** The status as a screen reader speaks it. */
+export function describeMoundStatus(status: MoundStatus): string {
+    const warning = status.limitLevel === 'warning' && 'close to the limit';
+    return `${[status.name, describePitchProgress(status), warning, status.limitText].filter(Boolean).join(', ')}.`;
+}
+
 /** Returns the side whose pitcher the user follows: the fielding side, unless only the other one has a named pitcher. */
 export function getFollowedSide({ state }: GameRecord): Side {
     const battingSide = getBattingSide(state.half);

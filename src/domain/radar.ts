@@ -45,3 +45,9 @@ export function parseManualSpeed(text: string, unit: SpeedUnit): MeasurementResu
 export function describeMeasurementSource({ elapsedMs }: Pick<SpeedMeasurement, 'elapsedMs'>): string {
     return elapsedMs === null ? 'Typed in' : `${(elapsedMs / 1000).toFixed(3)} s · tap-timed estimate`;
 }
+
+/** Recomputes a tap-timed `measurement` for `distanceM`. Returns null when the speed is then over the maximum. */
+export function applyDistance(measurement: SpeedMeasurement, distanceM: number): SpeedMeasurement | null {
+    if (measurement.elapsedMs === null || measurement.distanceM === distanceM) return measurement;
+    return measureTimedSpeed(distanceM, measurement.elapsedMs, 'kph').measurement;
+}

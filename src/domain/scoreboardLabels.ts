@@ -1,12 +1,9 @@
-import { describeHalfInning, formatQuantity } from './labels';
+import { describeHalfInning, formatQuantity, PITCH_RESULT_LABELS } from './labels';
 import { getBattingSide, getTeamName, type Score } from './sides';
-import type { ActionKind, Game, GameState } from './types';
+import type { ActionKind, Game, GameState, Pitch } from './types';
 
 const ACTION_LABELS: Record<ActionKind, string> = {
-    ball: 'Ball',
-    strike: 'Strike',
-    foul: 'Foul',
-    inPlay: 'In play',
+    ...PITCH_RESULT_LABELS,
     walk: 'Walk',
     strikeout: 'Strikeout',
     hitByPitch: 'Hit by pitch',
@@ -24,6 +21,11 @@ const ACTION_LABELS: Record<ActionKind, string> = {
 
 export function getActionLabel(action: ActionKind): string {
     return ACTION_LABELS[action];
+}
+
+/** Formats as "Foul" or "Ball · Walk". */
+export function describePitch({ result, outcome }: Pitch): string {
+    return outcome ? `${getActionLabel(result)} · ${getActionLabel(outcome)}` : getActionLabel(result);
 }
 
 /** Formats as "Ball 2", "Walk" or "Run, Away". Returns null before the first action. */

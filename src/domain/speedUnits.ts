@@ -16,8 +16,8 @@ export function formatSpeedDigits(speedKph: number, unit: SpeedUnit): string {
     return convertFromKph(speedKph, unit).toFixed(1);
 }
 
-/** Formats for a tile or a table cell: "~54.2" for an estimate, "54.2" for a typed speed, a dash for null. */
-export function formatSpeed(speed: SpeedValue | null, unit: SpeedUnit): string {
+/** Formats for a tile or a table cell: "~54.2" for an estimate, "54.2" for a typed speed, a dash for none. */
+export function formatSpeed(speed: SpeedValue | null | undefined, unit: SpeedUnit): string {
     if (!speed) return '–';
     return `${speed.isEstimate ? '~' : ''}${formatSpeedDigits(speed.speedKph, unit)}`;
 }

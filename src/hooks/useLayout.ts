@@ -7,6 +7,8 @@ export interface Layout {
     height: number;
     /** The system's text scale, limited to the range that layouts allow for. */
     fontScale: number;
+    /** True on small and landscape phones, which get denser layouts. */
+    isShort: boolean;
     isTablet: boolean;
     isLandscapePhone: boolean;
     /** True on tablets and landscape phones, which get two panes or a grid. */
@@ -14,6 +16,7 @@ export interface Layout {
 }
 
 const TABLET_MIN_SIDE = 600;
+const SHORT_SCREEN_HEIGHT = 700;
 
 export function useLayout(): Layout {
     const { width, height, fontScale } = useWindowDimensions();
@@ -23,6 +26,7 @@ export function useLayout(): Layout {
         width,
         height,
         fontScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+        isShort: height < SHORT_SCREEN_HEIGHT,
         isTablet,
         isLandscapePhone,
         isWide: isTablet || isLandscapePhone,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { getOutingGuidance, getOutingProgress } from '@/domain/armCare/guidance';
+import { getOutingGuidance } from '@/domain/armCare/guidance';
+import { getOutingProgress } from '@/domain/armCare/outingProgress';
 import { getRestRuleForSport } from '@/domain/armCare/rules';
 import { listRecentOutings, type DatedOuting } from '@/domain/armCare/workload';
 import { getActiveLineKey } from '@/domain/lineKeys';

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { RADII } from '@/styles/metrics';
 import { useColors } from '@/styles/theme';
@@ -16,6 +16,9 @@ interface CalloutProps {
 /** A warning that stays in the layout and blocks nothing. */
 export function Callout({ message, icon = 'alert' }: CalloutProps): ReactElement {
     const colors = useColors();
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(message);
+    }, [message]);
     return (
         <Row accessible role="alert" style={[styles.callout, { backgroundColor: colors.warning }]}>
             <AppIcon name={icon} size={20} tone="onWarning" />

@@ -18,6 +18,7 @@ interface ChoiceChipProps {
     isSelected?: boolean;
     variant?: ChipVariant;
     icon?: IconName;
+    hasDropdown?: boolean;
     accessibilityLabel?: string;
 }
 
@@ -34,6 +35,7 @@ export function ChoiceChip({
     isSelected,
     variant = 'tonal',
     icon,
+    hasDropdown,
     accessibilityLabel,
 }: ChoiceChipProps): ReactElement {
     const colors = useColors();
@@ -51,6 +53,7 @@ export function ChoiceChip({
             <AppText variant="strong" size={15} tone={foreground} numberOfLines={2} style={styles.label}>
                 {label}
             </AppText>
+            {hasDropdown && <AppIcon name="chevron-down" size={18} tone={foreground} />}
         </Touchable>
     );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PRIMARY_BUTTON_HEIGHT } from '@/styles/metrics';
+import type { ColorName } from '@/styles/palette';
 
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -11,6 +12,7 @@ interface ListRowProps {
     title: string;
     description?: string;
     icon?: IconName;
+    iconTone?: ColorName;
     value?: string;
     onPress?: () => void;
     isDestructive?: boolean;
@@ -18,10 +20,10 @@ interface ListRowProps {
     children?: ReactNode;
 }
 
-export function ListRow({ title, description, icon, value, onPress, isDestructive, children }: ListRowProps): ReactElement {
+export function ListRow({ title, description, icon, iconTone = 'muted', value, onPress, isDestructive, children }: ListRowProps): ReactElement {
     const content = (
         <>
-            {icon && <AppIcon name={icon} tone={isDestructive ? 'danger' : 'muted'} />}
+            {icon && <AppIcon name={icon} tone={isDestructive ? 'danger' : iconTone} />}
             <View style={styles.text}>
                 <AppText variant="strong" tone={isDestructive ? 'danger' : 'text'}>
                     {title}

@@ -4,6 +4,10 @@ import { Divider } from 'react-native-paper';
 
 import { Card } from './Card';
 
+export function ListDivider(): ReactElement {
+    return <Divider bold />;
+}
+
 /** A card with a divider between its children. */
 export function RowGroup({ children }: PropsWithChildren): ReactElement {
     const rows = Children.toArray(children).filter(isValidElement);
@@ -11,7 +15,7 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
         <Card style={styles.group}>
             {rows.map((row, index) => (
                 <Fragment key={row.key}>
-                    {index > 0 && <Divider bold />}
+                    {index > 0 && <ListDivider />}
                     {row}
                 </Fragment>
             ))}

@@ -21,6 +21,11 @@ interface SegmentedControlProps<Value> {
     isCompact?: boolean;
 }
 
+/** Keeps the order of the keys of `labels`. */
+export function createOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+    return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
 export function SegmentedControl<Value extends string | number>({
     label,
     options,

@@ -57,7 +57,7 @@ export function StepperField<Values extends FieldValues>(props: StepperFieldProp
                 inputMode="numeric"
                 returnKeyType="done"
                 selectTextOnFocus
-                placeholder={isOptional ? 'None' : undefined}
+                placeholder={isOptional ? 'None' : '0'}
                 placeholderTextColor={colors.muted}
                 allowFontScaling={false}
                 style={[styles.input, { color: error ? colors.danger : colors.text }]}

@@ -8,7 +8,10 @@ import { MAX_FONT_SCALE } from '@/styles/typography';
 
 import { FieldError } from './FieldError';
 
-interface TextFieldProps<Values extends FieldValues> extends Pick<TextInputProps, 'autoFocus' | 'inputMode' | 'autoCapitalize'> {
+interface TextFieldProps<Values extends FieldValues> extends Pick<
+    TextInputProps,
+    'autoFocus' | 'inputMode' | 'autoCapitalize' | 'selectTextOnFocus'
+> {
     control: Control<Values>;
     name: FieldPathByValue<Values, string>;
     label: string;

@@ -1,36 +1,33 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { GameRecord } from '@/domain/types';
+import type { Game, GameRecord } from '@/domain/types';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { selectFinalSummary, selectGameRecord } from '@/state/games/gameSelectors';
 import { loadGame } from '@/state/games/gameThunks';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import type { ReadError } from '@/state/persistence/DocumentStore';
 import { selectGameReadError } from '@/state/persistence/storageStatusSlice';
 
 import { ActionButton } from '../common/ActionButton';
 import { ButtonRow } from '../common/ButtonRow';
 import { StatusMessage } from '../common/StatusMessage';
 import { MissingContent } from '../layout/MissingContent';
+import { getGamePath } from '../layout/navigation';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { StackHeader } from '../layout/StackHeader';
 import { DeleteGameDialog } from './DeleteGameDialog';
+import { READ_ERROR_ADVICE } from './readErrorAdvice';
 
 interface GameLoaderProps {
+    /** A game that this rejects goes to its own screen, which is how ending one opens its Report. */
+    accepts?: (game: Game) => boolean;
     renderGame: (record: GameRecord) => ReactElement;
 }
 
-export const READ_ERROR_ADVICE: Record<ReadError, string> = {
-    readFailed: 'The device’s storage did not answer. Nothing was changed. Close the app and open it again.',
-    corrupt: 'The saved data is damaged. It was left untouched, and loading a backup can restore it.',
-    newerVersion: 'A newer version of Moundside saved the data. It was left untouched. Update the app to open it.',
-};
-
 /** Loads the game that the route's `gameId` names, and shows the loading, unreadable and missing states. */
-export function GameLoader({ renderGame }: GameLoaderProps): ReactElement {
+export function GameLoader({ accepts = () => true, renderGame }: GameLoaderProps): ReactElement {
     const { gameId } = useLocalSearchParams<{ gameId: string }>();
     const dispatch = useAppDispatch();
     const record = useFocusedSelector((state) => selectGameRecord(state, gameId));
@@ -43,7 +40,7 @@ export function GameLoader({ renderGame }: GameLoaderProps): ReactElement {
         if (needsLoading) dispatch(loadGame(gameId));
     }, [dispatch, gameId, needsLoading]);
 
-    if (record) return renderGame(record);
+    if (record) return accepts(record.game) ? renderGame(record) : <Redirect href={getGamePath(record.game)} />;
     if (readError) {
         const actions = summary && (
             <ButtonRow>

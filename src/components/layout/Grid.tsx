@@ -25,7 +25,13 @@ export function Grid({ children }: PropsWithChildren): ReactElement {
     );
 }
 
+/** A cell of a `Grid` that stacks several cards. */
+export function GridColumn({ children }: PropsWithChildren): ReactElement {
+    return <View style={styles.column}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, marginHorizontal: -GAP / 2 },
+    column: { gap: GAP },
     cell: { paddingHorizontal: GAP / 2 },
 });

@@ -13,7 +13,7 @@ interface ScrollContentProps {
 
 export function ScrollContent({ hero, children }: ScrollContentProps): ReactElement {
     return (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView keyboardShouldPersistTaps="handled" bounces={hero === undefined}>
             {hero}
             <ContentColumn style={styles.content}>{children}</ContentColumn>
         </ScrollView>

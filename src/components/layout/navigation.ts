@@ -7,10 +7,6 @@ export function getGamePath({ id, kind, status }: Pick<Game, 'id' | 'kind' | 'st
     return status === 'live' ? `/${kind}/${id}` : `/report/${id}`;
 }
 
-export function openPitchLog(gameId: string): void {
-    router.navigate(`/pitch-log/${gameId}`);
-}
-
 /** Goes to Home when a link opened the current screen, which leaves nothing to go back to. */
 export function goBack(): void {
     if (router.canGoBack()) router.back();

@@ -15,6 +15,8 @@ interface CountBarsProps {
     /** Oldest first. The last bar is highlighted. */
     bars: Bar[];
     maxHeight?: number;
+    /** A bar reaches `maxHeight` at this count, or at the highest count if that is more. */
+    minAxisCount?: number;
 }
 
 const CountBar = memo(function CountBar({ label, count, height, color }: Bar & { height: number; color: string }): ReactElement {
@@ -24,16 +26,16 @@ const CountBar = memo(function CountBar({ label, count, height, color }: Bar & {
                 {count}
             </AppText>
             <View style={[styles.bar, { height, backgroundColor: color }]} />
-            <AppText variant="caption" size={12} tone="muted" numberOfLines={1}>
+            <AppText variant="caption" size={12} tone="muted" isCentered>
                 {label}
             </AppText>
         </View>
     );
 });
 
-export function CountBars({ bars, maxHeight = 72 }: CountBarsProps): ReactElement {
+export function CountBars({ bars, maxHeight = 72, minAxisCount = 1 }: CountBarsProps): ReactElement {
     const colors = useColors();
-    const maxCount = Math.max(1, ...bars.map((bar) => bar.count));
+    const maxCount = Math.max(minAxisCount, ...bars.map((bar) => bar.count));
     return (
         <View style={styles.chart}>
             {bars.map((bar, index) => (

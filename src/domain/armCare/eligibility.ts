@@ -1,6 +1,7 @@
 import { addLocalDays, getLocalDate } from '../localDates';
 import type { GameSummary } from '../summary';
-import type { LocalDate, Pitcher } from '../types';
+import type { GameRecord, IsoDateTime, LocalDate, Pitcher, Sport } from '../types';
+import { getOutingProgress } from './outingProgress';
 import { getRestDays, getRestRule, getRestRuleForSport, type RestRule } from './rules';
 import { computeDailyLoads, hasLoadOnPreviousDay, listRecentOutings, type DailyLoad, type DatedOuting } from './workload';
 
@@ -25,6 +26,12 @@ export interface GameRest {
     eligibleDate: LocalDate | null;
     /** The pitches of this game that rest is charged by, or null when that is all of them. */
     chargedPitchCount: number | null;
+}
+
+/** The game that a pitcher is being chosen for. It has no record before it starts. */
+export interface RestContext {
+    sport: Sport;
+    record?: GameRecord;
 }
 
 function getRestPeriod(rule: RestRule, loads: DailyLoad[], load: DailyLoad): RestPeriod {
@@ -58,6 +65,20 @@ export function computeRestStatus(rule: RestRule, outings: DatedOuting[], today:
 export function getRestStatus(pitcher: Pitcher, summaries: GameSummary[], today: LocalDate): RestStatus | null {
     const rule = getRestRule(pitcher.armCare);
     return rule && computeRestStatus(rule, listRecentOutings(pitcher, summaries, today), today);
+}
+
+/** Ignores the outing that `pitcher` would continue in that game. Returns null when no rule applies to its sport. */
+export function getRestStatusForGame(
+    pitcher: Pitcher,
+    { sport, record }: RestContext,
+    otherSummaries: GameSummary[],
+    now: IsoDateTime,
+): RestStatus | null {
+    const rule = getRestRuleForSport(pitcher, sport);
+    if (!rule) return null;
+    const today = getLocalDate(now);
+    const suspendedOutings = record ? getOutingProgress(record, pitcher.id, now).earlierOutings : [];
+    return computeRestStatus(rule, [...listRecentOutings(pitcher, otherSummaries, today), ...suspendedOutings], today);
 }
 
 /** Returns the rest of `pitcher` after their last day in `summary`, or null when no rule applies. */

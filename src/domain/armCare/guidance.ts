@@ -1,22 +1,10 @@
 import { formatQuantity } from '../labels';
-import { getLocalDate } from '../localDates';
-import { MAX_OUTING_GAP_MS, splitIntoOutings, type Outing } from '../outings';
 import { getLimitLevel, type LimitLevel } from '../pitchLimit';
-import type { GameRecord, IsoDateTime, LocalDate, Pitch } from '../types';
+import type { GameRecord } from '../types';
+import type { OutingProgress } from './outingProgress';
 import { formatLoad, formatRestDays } from './restLabels';
 import { getRestDays, type RestRule } from './rules';
-import { computeDailyLoads, createDatedOuting, hasLoadOnPreviousDay, type DatedOuting } from './workload';
-
-/** One pitcher's work in a live game, seen from a moment in time. */
-export interface OutingProgress {
-    /** The day that the next pitch is charged to. */
-    date: LocalDate;
-    /** The outing that the next pitch continues, or null when that pitch starts one. */
-    currentOuting: Outing | null;
-    /** The outings of this game before a suspension. */
-    earlierOutings: DatedOuting[];
-    lastPitch: Pitch | null;
-}
+import { computeDailyLoads, hasLoadOnPreviousDay, sumPitchCounts, type DatedOuting } from './workload';
 
 /** What a rest rule means for the pitcher on the mound. Pitch numbers count that pitcher's pitches in this game. */
 export interface OutingGuidance {
@@ -27,15 +15,6 @@ export interface OutingGuidance {
     /** Always normal when the rule counts pitches. */
     inningLimitLevel: LimitLevel;
     advice: string;
-}
-
-export function getOutingProgress(record: GameRecord, pitcherId: string, now: IsoDateTime): OutingProgress {
-    const pitches = record.pitches.filter((pitch) => pitch.pitcherId === pitcherId);
-    const outings = splitIntoOutings(pitches).map((outing) => createDatedOuting(outing, record.game));
-    const lastPitch = pitches.at(-1) ?? null;
-    const isContinuing = lastPitch !== null && Date.parse(now) - Date.parse(lastPitch.at) <= MAX_OUTING_GAP_MS;
-    const currentOuting = isContinuing ? (outings.pop() ?? null) : null;
-    return { date: currentOuting?.date ?? getLocalDate(now), currentOuting, earlierOutings: outings, lastPitch };
 }
 
 function formatRestOwed(restDays: number): string {
@@ -71,7 +50,7 @@ export function getOutingGuidance(
     const earlierCount = loads.find((load) => load.date === date)?.thrownCount ?? 0;
     if (rule.unit === 'innings') return getInningGuidance(rule, record, progress, earlierCount);
 
-    const earlierGameCount = earlierOutings.reduce((sum, outing) => sum + outing.pitchCount, 0);
+    const earlierGameCount = sumPitchCounts(earlierOutings);
     const convertToPitchNumber = (dailyCount: number): number => earlierGameCount + dailyCount - earlierCount;
     const thrownCount = earlierCount + (currentOuting?.pitchCount ?? 0);
     const chargedCount = rule.canFinishBatter && currentOuting ? earlierCount + currentOuting.lastBatterPitchNumber : thrownCount;

@@ -68,3 +68,7 @@ export function hasLoadOnPreviousDay(loads: DailyLoad[], date: LocalDate): boole
     const previousDate = addLocalDays(date, -1);
     return loads.some((load) => load.date === previousDate);
 }
+
+export function sumPitchCounts(outings: Outing[]): number {
+    return outings.reduce((sum, outing) => sum + outing.pitchCount, 0);
+}

@@ -41,9 +41,9 @@ const GAME_COLUMNS: Column[] = [
 
 function listColumns({ game, unit, log }: GameReport): Column[] {
     const speedColumns: Column[] = [
-        { heading: `Typical ${unit}`, getValue: ({ speed }) => formatSpeed(speed?.median ?? null, unit) },
-        { heading: `Avg ${unit}`, getValue: ({ speed }) => formatSpeed(speed?.average ?? null, unit) },
-        { heading: `Max ${unit}`, getValue: ({ speed }) => formatSpeed(speed?.max ?? null, unit) },
+        { heading: `Typical ${unit}`, getValue: ({ speed }) => formatSpeed(speed?.median, unit) },
+        { heading: `Avg ${unit}`, getValue: ({ speed }) => formatSpeed(speed?.average, unit) },
+        { heading: `Max ${unit}`, getValue: ({ speed }) => formatSpeed(speed?.max, unit) },
     ];
     const hasSpeeds = log.some(({ pitch }) => pitch.speedKph !== null);
     return [...COUNT_COLUMNS, ...(game.kind === 'game' ? GAME_COLUMNS : []), ...(hasSpeeds ? speedColumns : [])];

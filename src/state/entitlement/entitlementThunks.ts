@@ -1,7 +1,9 @@
+import type { Entitlement } from '@/domain/types';
 import type { Billing, RestoreResult } from '@/services/types';
 
+import { noticeShown } from '../notice/noticeSlice';
 import type { AppThunk } from '../store';
-import { entitlementVerified } from './entitlementSlice';
+import { entitlementVerified, selectIsPremium } from './entitlementSlice';
 
 export type StoreOutcome = RestoreResult['status'] | 'unavailable';
 
@@ -28,4 +30,17 @@ export function purchasePremium(): AppThunk<Promise<StoreOutcome>> {
 
 export function restorePremium(): AppThunk<Promise<StoreOutcome>> {
     return requestEntitlement((billing) => billing.restore());
+}
+
+/** An answer arrives through `Billing.onEntitlementChange`. Without one, the cached entitlement stands. */
+export function refreshEntitlement(): AppThunk<Promise<void>> {
+    return (_dispatch, _getState, { billing }) => billing.refreshEntitlement().catch(() => undefined);
+}
+
+export function applyEntitlementChange(entitlement: Entitlement): AppThunk {
+    return (dispatch, getState) => {
+        const isRevoked = selectIsPremium(getState()) && !entitlement.premium;
+        dispatch(entitlementVerified(entitlement));
+        if (isRevoked) dispatch(noticeShown('Premium has ended. All your games are still here.'));
+    };
 }

@@ -1,7 +1,8 @@
 import type { Correction } from '@/domain/corrections';
 import { MAX_PITCHES_PER_GAME } from '@/domain/limits';
 import { isPitchLogFull, type Play } from '@/domain/plays';
-import type { GameRecord, GameSetup } from '@/domain/types';
+import { applyDistance } from '@/domain/radar';
+import type { GameRecord, GameSetup, SpeedMeasurement } from '@/domain/types';
 
 import { noticeShown } from '../notice/noticeSlice';
 import { GAME_DOCUMENT, getGameKey } from '../persistence/documents';
@@ -46,6 +47,14 @@ export function scorePlay(gameId: string, play: Play): AppThunk {
     };
 }
 
+/** Sets or, with null, removes the speed that the next pitch takes. */
+export function setPendingSpeed(gameId: string, measurement: SpeedMeasurement | null): AppThunk {
+    return (dispatch, getState) => {
+        if (measurement === selectGameRecord(getState(), gameId)?.state.pendingSpeed) return;
+        dispatch(scorePlay(gameId, measurement ? { type: 'saveSpeed', measurement } : { type: 'removeSpeed' }));
+    };
+}
+
 export function correctPitchLog(gameId: string, correction: Correction): AppThunk {
     return (dispatch, getState, services) => {
         const isRefused = correction.type === 'insertPitch' && selectIsPitchLogFull(getState(), gameId);
@@ -65,10 +74,12 @@ export function declineEndOffer(gameId: string): AppThunk {
 export function changeGameOptions(gameId: string, options: GameOptions): AppThunk {
     return (dispatch, getState) => {
         dispatch(gameOptionsChanged({ gameId, options, at: getTimestamp() }));
-        const game = selectGameRecord(getState(), gameId)?.game;
-        if (game && options.distanceM !== undefined) {
-            dispatch(distanceUsed({ context: `${game.kind}:${game.sport}`, distanceM: options.distanceM }));
-        }
+        const record = selectGameRecord(getState(), gameId);
+        const { distanceM } = options;
+        if (!record || distanceM === undefined) return;
+        const { game, state } = record;
+        dispatch(distanceUsed({ context: `${game.kind}:${game.sport}`, distanceM }));
+        if (state.pendingSpeed) dispatch(setPendingSpeed(gameId, applyDistance(state.pendingSpeed, distanceM)));
     };
 }
 

@@ -10,9 +10,7 @@ import { selectSettings } from '../settings/settingsSlice';
 import type { RootState } from '../store';
 import { selectLatestGame } from './gameSelectors';
 
-export type Teams = Pick<GameSetup, 'homeName' | 'awayName' | 'homeColor' | 'awayColor'>;
-
-export const DEFAULT_TEAMS: Teams = {
+const DEFAULT_TEAMS = {
     homeName: DEFAULT_TEAM_NAMES.home,
     awayName: DEFAULT_TEAM_NAMES.away,
     homeColor: DEFAULT_TEAM_COLORS.home,

@@ -6,12 +6,10 @@ import type { AppThunk } from '../store';
 import { getTimestamp } from '../timestamp';
 import { radarEntrySaved, selectRadarEntries } from './radarSlice';
 
-/** Returns false, and tells the user, when the session is full. */
-export function saveRadarEntry(measurement: SpeedMeasurement): AppThunk<boolean> {
+export function saveRadarEntry(measurement: SpeedMeasurement): AppThunk {
     return (dispatch, getState, { createId }) => {
         const isFull = selectRadarEntries(getState()).length >= MAX_RADAR_ENTRIES;
         if (isFull) dispatch(noticeShown('Not saved: this radar session is full. Share it and clear it to go on.'));
         else dispatch(radarEntrySaved({ ...measurement, id: createId(), at: getTimestamp() }));
-        return !isFull;
     };
 }

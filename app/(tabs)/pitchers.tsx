@@ -1,0 +1,1 @@
+export { PitchersScreen as default } from '@/screens/pitchers/PitchersScreen';

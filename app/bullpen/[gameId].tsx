@@ -1,0 +1,1 @@
+export { BullpenScreen as default } from '@/screens/bullpen/BullpenScreen';

@@ -1,0 +1,1 @@
+export { BullpenSetupScreen as default } from '@/screens/setup/SetupScreen';

@@ -1,0 +1,1 @@
+export { PitchLogScreen as default } from '@/screens/pitchLog/PitchLogScreen';

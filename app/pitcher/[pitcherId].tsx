@@ -1,0 +1,1 @@
+export { PitcherDetailScreen as default } from '@/screens/pitcherDetail/PitcherDetailScreen';

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import type { GameRecord } from '@/domain/types';
+import { undoLastAction } from '@/state/games/gameThunks';
+import { useAppDispatch } from '@/state/hooks';
+
+import { ActionButton } from '../common/ActionButton';
+
+interface UndoButtonProps {
+    record: GameRecord;
+}
+
+export function UndoButton({ record: { game, undoSnapshots } }: UndoButtonProps): ReactElement {
+    const dispatch = useAppDispatch();
+    return (
+        <ActionButton
+            label="Undo"
+            icon="undo-variant"
+            variant="secondary"
+            flex={1}
+            isDisabled={undoSnapshots.length === 0}
+            onPress={() => dispatch(undoLastAction(game.id))}
+        />
+    );
+}

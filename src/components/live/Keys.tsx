@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+
+import { PITCH_RESULT_LABELS } from '@/domain/labels';
+import type { PitchResult } from '@/domain/types';
+import { useLayout } from '@/hooks/useLayout';
+import { scorePlay, undoLastAction } from '@/state/games/gameThunks';
+import { useAppDispatch } from '@/state/hooks';
+import { playHaptic } from '@/state/settings/playHaptic';
+import { RADII } from '@/styles/metrics';
+import { PITCH_RESULT_COLORS } from '@/styles/palette';
+import { useColors } from '@/styles/theme';
+
+import { AppIcon, type IconName } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+
+interface KeyProps {
+    label: string;
+    onPress: () => void;
+    isDisabled?: boolean;
+    testID?: string;
+}
+
+const PITCH_KEY_TEST_IDS: Record<PitchResult, string> = {
+    ball: 'key-ball',
+    strike: 'key-strike',
+    foul: 'key-foul',
+    inPlay: 'key-in-play',
+};
+
+function Key({
+    label,
+    onPress,
+    isDisabled,
+    testID,
+    style,
+    children,
+}: KeyProps & { style: ViewStyle; children: ReactNode }): ReactElement {
+    const dispatch = useAppDispatch();
+
+    function handlePress(): void {
+        dispatch(playHaptic('tap'));
+        onPress();
+    }
+
+    return (
+        <Pressable
+            accessibilityRole="button"
+            accessibilityLabel={label}
+            accessibilityState={{ disabled: isDisabled }}
+            disabled={isDisabled}
+            onPress={handlePress}
+            testID={testID}
+            style={({ pressed }) => [styles.key, style, pressed && styles.pressed, isDisabled && styles.disabled]}
+        >
+            {children}
+        </Pressable>
+    );
+}
+
+export function PitchKey({ gameId, result }: { gameId: string; result: PitchResult }): ReactElement {
+    const dispatch = useAppDispatch();
+    const { isLandscapePhone } = useLayout();
+    const { background, foreground } = PITCH_RESULT_COLORS[result];
+    const label = PITCH_RESULT_LABELS[result];
+    const isLarge = !isLandscapePhone && (result === 'ball' || result === 'strike');
+    return (
+        <Key
+            label={label}
+            onPress={() => dispatch(scorePlay(gameId, { type: 'pitch', input: result }))}
+            testID={PITCH_KEY_TEST_IDS[result]}
+            style={{ backgroundColor: background }}
+        >
+            <AppText variant="title" size={isLarge ? 38 : 26} color={foreground}>
+                {label}
+            </AppText>
+        </Key>
+    );
+}
+
+export function UtilityKey({ icon, ...keyProps }: KeyProps & { icon: IconName }): ReactElement {
+    const colors = useColors();
+    return (
+        <Key {...keyProps} style={{ backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 }}>
+            <AppIcon name={icon} />
+            <AppText variant="strong" size={13} numberOfLines={1}>
+                {keyProps.label}
+            </AppText>
+        </Key>
+    );
+}
+
+export function UndoKey({ gameId, canUndo }: { gameId: string; canUndo: boolean }): ReactElement {
+    const dispatch = useAppDispatch();
+    return (
+        <UtilityKey
+            label="Undo"
+            icon="undo-variant"
+            isDisabled={!canUndo}
+            onPress={() => dispatch(undoLastAction(gameId))}
+            testID="key-undo"
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.key },
+    pressed: { opacity: 0.7 },
+    disabled: { opacity: 0.45 },
+});

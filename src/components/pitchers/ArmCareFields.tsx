@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { formatAgeGroup, RULE_SET_LABELS } from '@/domain/armCare/restLabels';
+import { AGE_GROUPS, getRestRule, listRuleSets } from '@/domain/armCare/rules';
+import type { AgeGroup, ArmCareProfile } from '@/domain/types';
+
+import { AppText } from '../common/AppText';
+import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
+import { Section } from '../common/Section';
+
+interface ArmCareFieldsProps {
+    profile: ArmCareProfile | null;
+    onChange: (profile: ArmCareProfile | null) => void;
+}
+
+export function ArmCareFields({ profile, onChange }: ArmCareFieldsProps): ReactElement {
+    const rule = getRestRule(profile);
+
+    function selectAgeGroup(ageGroup: AgeGroup): void {
+        onChange({ ageGroup, ruleSet: listRuleSets(ageGroup).find((ruleSet) => ruleSet === profile?.ruleSet) ?? 'pitchSmart' });
+    }
+
+    return (
+        <>
+            <Section title="Age group, for rest days">
+                <ChipGroup>
+                    <ChoiceChip label="None" isSelected={profile === null} onPress={() => onChange(null)} />
+                    {AGE_GROUPS.map((ageGroup) => (
+                        <ChoiceChip
+                            key={ageGroup}
+                            label={formatAgeGroup(ageGroup, profile?.ruleSet)}
+                            isSelected={ageGroup === profile?.ageGroup}
+                            onPress={() => selectAgeGroup(ageGroup)}
+                        />
+                    ))}
+                </ChipGroup>
+            </Section>
+            {profile && rule && (
+                <Section title="Rule set">
+                    <ChipGroup>
+                        {listRuleSets(profile.ageGroup).map((ruleSet) => (
+                            <ChoiceChip
+                                key={ruleSet}
+                                label={RULE_SET_LABELS[ruleSet]}
+                                isSelected={ruleSet === profile.ruleSet}
+                                onPress={() => onChange({ ...profile, ruleSet })}
+                            />
+                        ))}
+                    </ChipGroup>
+                    <AppText variant="caption" tone="muted">
+                        Up to {rule.dailyMax} {rule.unit} a day. Applies to {rule.sport} games only.
+                    </AppText>
+                </Section>
+            )}
+        </>
+    );
+}

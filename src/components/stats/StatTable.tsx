@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+
+import { AppText } from '../common/AppText';
+import { Fill, Row } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
+
+interface StatTableProps {
+    title: string;
+    headings: string[];
+    rows: { label: string; description?: string; values: (string | number)[] }[];
+    /** The width of each value column at the default text size. */
+    columnWidth: number;
+}
+
+export function StatTable({ title, headings, rows, columnWidth }: StatTableProps): ReactElement {
+    const { fontScale, isWide } = useLayout();
+    const cellStyle = [styles.cell, { width: columnWidth * (isWide ? 1.3 : fontScale) }];
+    return (
+        <RowGroup>
+            <Row style={styles.row}>
+                <Fill>
+                    <AppText role="heading" variant="label" tone="muted">
+                        {title}
+                    </AppText>
+                </Fill>
+                {headings.map((heading) => (
+                    <AppText key={heading} aria-hidden variant="label" tone="muted" style={cellStyle}>
+                        {heading}
+                    </AppText>
+                ))}
+            </Row>
+            {rows.map(({ label, description, values }, rowIndex) => (
+                <Row
+                    key={rowIndex}
+                    accessible
+                    aria-label={`${label}: ${values.map((value, index) => `${headings[index]} ${value}`).join(', ')}`}
+                    style={styles.row}
+                >
+                    <Fill>
+                        <AppText variant="strong" size={15} numberOfLines={2}>
+                            {label}
+                        </AppText>
+                        {description !== undefined && (
+                            <AppText variant="caption" size={12} tone="muted">
+                                {description}
+                            </AppText>
+                        )}
+                    </Fill>
+                    {values.map((value, index) => (
+                        <AppText key={index} variant="numeral" size={19} style={cellStyle}>
+                            {value}
+                        </AppText>
+                    ))}
+                </Row>
+            ))}
+        </RowGroup>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { gap: 0, paddingVertical: 8 },
+    cell: { textAlign: 'right' },
+});

@@ -1,0 +1,59 @@
+import { getRestStatus, type RestStatus } from './armCare/eligibility';
+import { listRecentOutings, sumPitchCounts } from './armCare/workload';
+import { describePastDate, getLocalDate } from './localDates';
+import type { GameSummary } from './summary';
+import type { LocalDate, Pitcher } from './types';
+
+export interface RosterEntry {
+    pitcher: Pitcher;
+    restStatus: RestStatus | null;
+    /** Such as "74 on Sat" or "no games yet". */
+    lastGameText: string;
+}
+
+function groupGamesByPitcher(summaries: GameSummary[]): Map<string, GameSummary[]> {
+    const gamesByLineKey = new Map<string, GameSummary[]>();
+    for (const summary of summaries.filter(({ game }) => game.kind === 'game')) {
+        for (const { key } of summary.lines) {
+            const games = gamesByLineKey.get(key);
+            if (games) games.push(summary);
+            else gamesByLineKey.set(key, [summary]);
+        }
+    }
+    return gamesByLineKey;
+}
+
+function describeLastGameDay(pitcher: Pitcher, games: GameSummary[], today: LocalDate): string {
+    const lastGameOutings = games[0]?.lines.find((line) => line.pitcherId === pitcher.id)?.outings ?? [];
+    const dates = [
+        ...lastGameOutings.map(({ startedAt }) => getLocalDate(startedAt)),
+        ...pitcher.externalOutings.map(({ date }) => date),
+    ];
+    const lastDate = dates.sort().at(-1);
+    if (lastDate === undefined) return 'no games yet';
+
+    const pitchCount = sumPitchCounts(listRecentOutings(pitcher, games, lastDate).filter(({ date }) => date === lastDate));
+    return `${pitchCount} ${describePastDate(lastDate, today)}`;
+}
+
+/** `summaries` must be sorted newest first. */
+export function buildRosterEntries(pitchers: Pitcher[], summaries: GameSummary[], today: LocalDate): RosterEntry[] {
+    const gamesByPitcher = groupGamesByPitcher(summaries);
+    return pitchers.map((pitcher) => {
+        const games = gamesByPitcher.get(pitcher.id) ?? [];
+        return {
+            pitcher,
+            restStatus: getRestStatus(pitcher, games, today),
+            lastGameText: describeLastGameDay(pitcher, games, today),
+        };
+    });
+}
+
+/** Returns the first letter of each of the first two words of `name`. */
+export function getInitials(name: string): string {
+    const words = name.split(' ').slice(0, 2);
+    return words
+        .map((word) => Array.from(word)[0])
+        .join('')
+        .toUpperCase();
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { ActionButton } from '@/components/common/ActionButton';
+import { RowGroup } from '@/components/common/RowGroup';
+import { Section } from '@/components/common/Section';
+import { StepperField } from '@/components/forms/StepperField';
+import { BottomSheet } from '@/components/overlays/BottomSheet';
+import { PitcherPicker } from '@/components/pitchers/PitcherPicker';
+import { getReassignableRun } from '@/domain/corrections';
+import type { FeatureRequest } from '@/domain/freeTier';
+import { formatPitchCount } from '@/domain/labels';
+import type { PitchLogRow } from '@/domain/report/reportModel';
+import { parseInteger } from '@/domain/textInput';
+import type { GameRecord } from '@/domain/types';
+import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { correctPitchLog } from '@/state/games/gameThunks';
+import { useAppDispatch } from '@/state/hooks';
+
+interface MovePitchesSheetProps {
+    record: GameRecord;
+    firstRow: PitchLogRow;
+    onClose: () => void;
+}
+
+export function MovePitchesSheet({ record, firstRow, onClose }: MovePitchesSheetProps): ReactElement {
+    const { pitch: firstPitch, lineName, linePitchNumber } = firstRow;
+    const dispatch = useAppDispatch();
+    const { isLocked, requestFeature } = usePremiumGate();
+    const [pitcherId, setPitcherId] = useState(firstPitch.pitcherId);
+    const run = getReassignableRun(record.pitches, firstPitch);
+    const range = { min: 1, max: run.length };
+    const { control, handleSubmit } = useForm({ defaultValues: { countText: String(run.length) } });
+    const pitchCount = parseInteger(useWatch({ control, name: 'countText' }), range) ?? run.length;
+
+    function createRequest(candidateId: string | null): FeatureRequest {
+        return { feature: 'multiplePitchers', record, pitcherId: candidateId, pitchingFor: null };
+    }
+
+    function movePitches(): void {
+        const lastPitchId = (run[pitchCount - 1] ?? firstPitch).id;
+        dispatch(correctPitchLog(record.game.id, { type: 'reassignPitches', firstPitchId: firstPitch.id, lastPitchId, pitcherId }));
+        onClose();
+    }
+
+    const request = createRequest(pitcherId);
+    const footer = (
+        <ActionButton
+            label={`Move ${formatPitchCount(pitchCount)}`}
+            icon={isLocked(request) ? 'lock' : undefined}
+            isDisabled={pitcherId === firstPitch.pitcherId}
+            onPress={handleSubmit(() => requestFeature(request, movePitches))}
+        />
+    );
+    return (
+        <BottomSheet title={`Move from ${lineName}`} onClose={onClose} footer={footer}>
+            <RowGroup>
+                <StepperField
+                    control={control}
+                    name="countText"
+                    label="Pitches to move"
+                    description={`From pitch ${linePitchNumber} on`}
+                    range={range}
+                />
+            </RowGroup>
+            <Section title="Move to">
+                <PitcherPicker
+                    selectedId={pitcherId}
+                    onSelect={(pitcher) => setPitcherId(pitcher?.id ?? null)}
+                    hasNoPitcherOption
+                    isPitcherLocked={(candidateId) => isLocked(createRequest(candidateId))}
+                />
+            </Section>
+        </BottomSheet>
+    );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/common/Section';
+import { StatTable } from '@/components/stats/StatTable';
+import { formatPitchCount, formatStrikePercent } from '@/domain/labels';
+import type { ReportLine } from '@/domain/report/reportModel';
+import { formatSpeed } from '@/domain/speedUnits';
+import type { SpeedUnit } from '@/domain/types';
+
+interface TryoutTableProps {
+    lines: ReportLine[];
+    unit: SpeedUnit;
+}
+
+export function TryoutTable({ lines, unit }: TryoutTableProps): ReactElement {
+    const rows = [...lines]
+        .sort((a, b) => (b.speed?.median.speedKph ?? 0) - (a.speed?.median.speedKph ?? 0))
+        .map(({ name, totals, speed }) => ({
+            label: name,
+            description: formatPitchCount(totals.pitchCount),
+            values: [formatStrikePercent(totals), formatSpeed(speed?.median, unit), formatSpeed(speed?.max, unit)],
+        }));
+    return (
+        <Section title="Side by side">
+            <StatTable title="Pitcher" headings={['Strike %', `Typical ${unit}`, `Max ${unit}`]} rows={rows} columnWidth={52} />
+        </Section>
+    );
+}

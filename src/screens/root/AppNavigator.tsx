@@ -1,0 +1,49 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Notices } from '@/components/overlays/Notices';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { useAppSelector } from '@/state/hooks';
+import { selectSettings } from '@/state/settings/settingsSlice';
+import { DARK_THEME, LIGHT_THEME } from '@/styles/theme';
+
+import { AppEffects } from './AppEffects';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+
+// A back swipe must not leave a game in progress, and a relaunch opens it without showing Home first.
+const LIVE_SCREEN_OPTIONS = { gestureEnabled: false, animation: 'none' } as const;
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+    return (
+        <ScreenErrorBoundary>
+            <OverlayHost>{children}</OverlayHost>
+        </ScreenErrorBoundary>
+    );
+}
+
+export function AppNavigator(): ReactElement {
+    const preference = useAppSelector((state) => selectSettings(state).theme);
+    const systemScheme = useColorScheme();
+    const isMotionReduced = useReducedMotion();
+    const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+    const theme = { ...(isDark ? DARK_THEME : LIGHT_THEME), animation: { scale: isMotionReduced ? 0 : 1 } };
+    return (
+        <PaperProvider theme={theme}>
+            <Stack
+                screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.appColors.background } }}
+                screenLayout={renderScreenLayout}
+            >
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="game/[gameId]" options={LIVE_SCREEN_OPTIONS} />
+                <Stack.Screen name="bullpen/[gameId]" options={LIVE_SCREEN_OPTIONS} />
+                <Stack.Screen name="radar" options={{ fullScreenGestureEnabled: false }} />
+                <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+            </Stack>
+            <Notices />
+            <AppEffects />
+        </PaperProvider>
+    );
+}

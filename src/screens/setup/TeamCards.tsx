@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppIcon } from '@/components/common/AppIcon';
+import { AppText } from '@/components/common/AppText';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Card } from '@/components/common/Card';
+import { IconAction } from '@/components/common/IconAction';
+import { Fill, Row } from '@/components/common/Row';
+import { Touchable } from '@/components/common/Touchable';
+import { TeamMarker } from '@/components/scoreboard/TeamMarker';
+import type { FeatureRequest } from '@/domain/freeTier';
+import { DEFAULT_TEAM_NAMES, swapTeams } from '@/domain/gameLifecycle';
+import { getTeamColor, getTeamName, SIDES } from '@/domain/sides';
+import type { GameSetup, Side } from '@/domain/types';
+import { usePremiumGate } from '@/hooks/usePremiumGate';
+
+import { TeamSheet } from './TeamSheet';
+
+interface TeamCardsProps {
+    setup: GameSetup;
+    onChange: (changes: Partial<GameSetup>) => void;
+}
+
+const REQUEST: FeatureRequest = { feature: 'teamCustomization' };
+
+export function TeamCards({ setup, onChange }: TeamCardsProps): ReactElement {
+    const { isLocked, requestFeature } = usePremiumGate();
+    const [editedSide, setEditedSide] = useState<Side | null>(null);
+    const hasCustomName = SIDES.some((side) => getTeamName(setup, side) !== DEFAULT_TEAM_NAMES[side]);
+
+    function renderCard(side: Side): ReactElement {
+        const label = `${DEFAULT_TEAM_NAMES[side]} team, ${getTeamName(setup, side)}`;
+        return (
+            <Touchable
+                aria-label={isLocked(REQUEST) ? `${label}, Premium` : label}
+                onPress={() => requestFeature(REQUEST, () => setEditedSide(side))}
+                style={styles.target}
+            >
+                <Card style={styles.card}>
+                    <Row>
+                        <AppText variant="label" tone="muted">
+                            {side}
+                        </AppText>
+                        <Fill>
+                            <AppIcon name={isLocked(REQUEST) ? 'lock' : 'pencil'} size={14} tone="muted" />
+                        </Fill>
+                        <TeamMarker color={getTeamColor(setup, side)} width={22} height={22} />
+                    </Row>
+                    <AppText variant="heading" size={17} numberOfLines={2}>
+                        {getTeamName(setup, side)}
+                    </AppText>
+                </Card>
+            </Touchable>
+        );
+    }
+
+    return (
+        <ButtonRow>
+            {renderCard('away')}
+            {hasCustomName && (
+                <IconAction icon="swap-horizontal" label="Swap home and away" onPress={() => onChange(swapTeams(setup))} />
+            )}
+            {renderCard('home')}
+            {editedSide && (
+                <TeamSheet
+                    title={`${DEFAULT_TEAM_NAMES[editedSide]} team`}
+                    team={{ name: getTeamName(setup, editedSide), color: getTeamColor(setup, editedSide) }}
+                    onSave={({ name, color }) => onChange({ [`${editedSide}Name`]: name, [`${editedSide}Color`]: color })}
+                    onClose={() => setEditedSide(null)}
+                />
+            )}
+        </ButtonRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { flex: 1 },
+    card: { flexGrow: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 10 },
+});
