@@ -1,7 +1,7 @@
 import type { Side } from '@/domain/types';
 
 import { blendColors, computeContrastRatio } from './contrast';
-import { palette } from './palette';
+import { palette, type ColorPair } from './palette';
 
 export interface TeamColor {
     name: string;
@@ -31,8 +31,18 @@ export const TEAM_COLORS: TeamColor[] = [
     { name: 'Lime', value: '#a3e635' },
 ];
 
-/** Returns the panel color behind a team's score. A dark uniform needs more of its color to show on navy. */
-export function getTeamTint(teamColor: string): string {
-    const isDark = computeContrastRatio(teamColor, palette.navy) < 3;
-    return blendColors(palette.navy, teamColor, isDark ? 0.6 : 0.2);
+interface TeamPanelColors extends ColorPair {
+    /** The team's color, unless that would vanish on the navy scoreboard. */
+    outline: string;
+}
+
+const MIN_OUTLINE_CONTRAST = 3;
+
+export function getTeamPanelColors(teamColor: string): TeamPanelColors {
+    const contrastWithNavy = computeContrastRatio(teamColor, palette.navy);
+    return {
+        background: teamColor,
+        foreground: contrastWithNavy > computeContrastRatio(teamColor, palette.white) ? palette.navy : palette.white,
+        outline: contrastWithNavy >= MIN_OUTLINE_CONTRAST ? teamColor : blendColors(teamColor, palette.white, 0.42),
+    };
 }

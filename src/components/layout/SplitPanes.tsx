@@ -8,45 +8,47 @@ import { useColors } from '@/styles/theme';
 import { NavyPanel } from './NavyPanel';
 
 interface SplitPanesProps {
-    /** The navy pane. It starts with a `StackHeader`. */
+    header: ReactNode;
+    /** Fills the navy pane below `header`. */
     display: ReactNode;
     controls: ReactNode;
 }
 
 interface PaneMetrics {
     displayWidth: number;
-    controlsPadding: number;
+    panePadding: number;
     bottomPadding: number;
 }
 
 export function getPaneMetrics({ width, height, isWide, isTablet }: Layout, bottomInset: number): PaneMetrics {
-    const controlsPadding = isTablet ? 20 : 12;
+    const panePadding = isTablet ? 20 : 12;
     const displayShare = isTablet && width > height ? 0.58 : 0.5;
     return {
         displayWidth: isWide ? width * displayShare : width,
-        controlsPadding,
-        bottomPadding: Math.max(bottomInset, controlsPadding),
+        panePadding,
+        bottomPadding: Math.max(bottomInset, panePadding),
     };
 }
 
 /** Puts the display above the controls on a portrait phone, and beside them on tablets and landscape phones. */
-export function SplitPanes({ display, controls }: SplitPanesProps): ReactElement {
+export function SplitPanes({ header, display, controls }: SplitPanesProps): ReactElement {
     const colors = useColors();
     const layout = useLayout();
     const insets = useSafeAreaInsets();
     const { isWide } = layout;
-    const { displayWidth, controlsPadding, bottomPadding } = getPaneMetrics(layout, insets.bottom);
+    const { displayWidth, panePadding, bottomPadding } = getPaneMetrics(layout, insets.bottom);
     const displayInsets = useMemo(() => (isWide ? { ...insets, right: 0 } : insets), [insets, isWide]);
     const controlsInsets = {
-        paddingTop: isWide ? insets.top + controlsPadding : 8,
-        paddingRight: insets.right + controlsPadding,
+        paddingTop: isWide ? insets.top + panePadding : 8,
+        paddingRight: insets.right + panePadding,
         paddingBottom: bottomPadding,
-        paddingLeft: controlsPadding,
+        paddingLeft: panePadding,
     };
     return (
         <View style={[styles.fill, isWide && styles.row, { backgroundColor: colors.background }]}>
             <NavyPanel style={[styles.display, isWide ? { width: displayWidth, paddingBottom: insets.bottom } : styles.fill]}>
-                <SafeAreaInsetsContext value={displayInsets}>{display}</SafeAreaInsetsContext>
+                <SafeAreaInsetsContext value={displayInsets}>{header}</SafeAreaInsetsContext>
+                <View style={[styles.fill, { paddingLeft: insets.left + panePadding, paddingRight: panePadding }]}>{display}</View>
             </NavyPanel>
             <View style={[styles.controls, isWide && styles.fill, controlsInsets]}>{controls}</View>
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -24,6 +24,8 @@ export interface SheetPanelProps {
 
 const ENTRY_OFFSET = 80;
 const ANIMATION = { duration: 160 };
+// A sheet opens under the thumb, where the second half of a double tap would press one of its buttons.
+const TOUCH_GUARD_MS = 250;
 const CLOSE_DISTANCE = 64;
 const CLOSE_VELOCITY = 600;
 
@@ -34,6 +36,12 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, childr
     const offset = useSharedValue(ENTRY_OFFSET);
     const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
     useEffect(() => offset.set(withTiming(0, ANIMATION)), [offset]);
+
+    const [isGuarded, setIsGuarded] = useState(true);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsGuarded(false), TOUCH_GUARD_MS);
+        return () => clearTimeout(timer);
+    }, []);
 
     const swipeGesture = Gesture.Pan()
         .runOnJS(true)
@@ -83,6 +91,7 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, childr
                 )}
                 {footer ? <View style={styles.footer}>{footer}</View> : null}
             </Animated.View>
+            {isGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </KeyboardAvoidingView>
     );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { RADII } from '@/styles/metrics';
-import { getTeamTint } from '@/styles/teamColors';
+import { palette } from '@/styles/palette';
+import { getTeamPanelColors } from '@/styles/teamColors';
 
 import { AppText } from '../common/AppText';
-import { TeamMarker } from './TeamMarker';
 
 interface TeamScoreProps {
     name: string;
@@ -31,15 +31,17 @@ export const TeamScore = memo(function TeamScore({ name, color, runs, caption, s
     }, [pulse, runs]);
 
     const isLongName = name.length > LONG_NAME_LENGTH;
+    const { background, foreground, outline } = getTeamPanelColors(color);
     return (
-        <View style={[styles.panel, { backgroundColor: getTeamTint(color), paddingVertical: 6 * scale }]}>
-            <View style={styles.nameRow}>
-                <TeamMarker color={color} height={16 * scale} />
+        <View style={[styles.panel, { borderColor: outline, paddingBottom: 4 * scale }]}>
+            <View style={[styles.nameBand, { backgroundColor: background, paddingBottom: 3 * scale }]}>
                 <AppText
                     variant="team"
-                    size={(isLongName ? 13 : 20) * scale}
+                    size={isLongName ? 12 * scale : Math.max(16, 20 * scale)}
+                    color={foreground}
                     numberOfLines={isLongName ? 2 : 1}
-                    style={styles.name}
+                    allowFontScaling={false}
+                    isCentered
                 >
                     {name}
                 </AppText>
@@ -57,7 +59,13 @@ export const TeamScore = memo(function TeamScore({ name, color, runs, caption, s
 });
 
 const styles = StyleSheet.create({
-    panel: { flex: 1, alignItems: 'center', paddingHorizontal: 6, borderRadius: RADII.card },
-    nameRow: { maxWidth: '100%', flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-    name: { flexShrink: 1 },
+    panel: {
+        flex: 1,
+        alignItems: 'center',
+        borderRadius: RADII.control,
+        borderWidth: 2,
+        backgroundColor: palette.navyPanel,
+        overflow: 'hidden',
+    },
+    nameBand: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 4 },
 });

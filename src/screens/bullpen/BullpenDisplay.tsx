@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { ContentColumn } from '@/components/layout/ContentColumn';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { LimitBar } from '@/components/live/LimitBar';
 import { LimitCard, LimitText, useLimitColors } from '@/components/live/LimitCard';
@@ -19,13 +18,23 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectUnit } from '@/state/settings/settingsSlice';
 
 interface BullpenDisplayProps {
-    game: Game;
     status: MoundStatus;
 }
 
-export function BullpenDisplay({ game, status }: BullpenDisplayProps): ReactElement {
-    const { totals, pitchLimit, limitLevel } = status;
+export function BullpenHeader({ game, status }: BullpenDisplayProps & { game: Game }): ReactElement {
     const dispatch = useAppDispatch();
+    return (
+        <StackHeader title={status.pitcher ? status.name : 'Bullpen'}>
+            <DistanceChip
+                distanceM={game.distanceM}
+                onChange={(distanceM) => dispatch(changeGameOptions(game.id, { distanceM }))}
+            />
+        </StackHeader>
+    );
+}
+
+export function BullpenDisplay({ status }: BullpenDisplayProps): ReactElement {
+    const { totals, pitchLimit, limitLevel } = status;
     const unit = useAppSelector(selectUnit);
     const colors = useLimitColors(limitLevel);
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
@@ -40,41 +49,33 @@ export function BullpenDisplay({ game, status }: BullpenDisplayProps): ReactElem
     const pitchNoun = totals.pitchCount === 1 ? 'pitch' : 'pitches';
 
     return (
-        <>
-            <StackHeader title={status.pitcher ? status.name : 'Bullpen'}>
-                <DistanceChip
-                    distanceM={game.distanceM}
-                    onChange={(distanceM) => dispatch(changeGameOptions(game.id, { distanceM }))}
-                />
-            </StackHeader>
-            <ContentColumn style={styles.content}>
-                <LimitCard
-                    accessible
-                    aria-label={describeMoundStatus(status)}
-                    limitLevel={limitLevel}
-                    testID="pitcher-strip"
-                    style={styles.counter}
-                >
-                    <View onLayout={handleLayout} style={styles.countArea}>
-                        <View style={styles.count}>
-                            <AppText variant="numeral" size={countSize} color={colors.foreground} testID="pitcher-strip-total">
-                                {totals.pitchCount}
-                            </AppText>
-                            <AppText variant="team" size={Math.max(18, countSize / 5)} color={colors.foreground}>
-                                {pitchLimit === null ? pitchNoun : `/ ${pitchLimit}`}
-                            </AppText>
-                        </View>
+        <View style={styles.content}>
+            <LimitCard
+                accessible
+                aria-label={describeMoundStatus(status)}
+                limitLevel={limitLevel}
+                testID="pitcher-strip"
+                style={styles.counter}
+            >
+                <View onLayout={handleLayout} style={styles.countArea}>
+                    <View style={styles.count}>
+                        <AppText variant="numeral" size={countSize} color={colors.foreground} testID="pitcher-strip-total">
+                            {totals.pitchCount}
+                        </AppText>
+                        <AppText variant="team" size={Math.max(18, countSize / 5)} color={colors.foreground}>
+                            {pitchLimit === null ? pitchNoun : `/ ${pitchLimit}`}
+                        </AppText>
                     </View>
-                    {pitchLimit !== null && (
-                        <>
-                            <LimitBar status={status} colors={colors} />
-                            <LimitText status={status} />
-                        </>
-                    )}
-                </LimitCard>
-                <StatCard stats={stats} />
-            </ContentColumn>
-        </>
+                </View>
+                {pitchLimit !== null && (
+                    <>
+                        <LimitBar status={status} colors={colors} />
+                        <LimitText status={status} />
+                    </>
+                )}
+            </LimitCard>
+            <StatCard stats={stats} />
+        </View>
     );
 }
 

@@ -18,7 +18,7 @@ import { useMoundStatus } from '@/hooks/useMoundStatus';
 import { setPendingSpeed } from '@/state/games/gameThunks';
 import { useAppDispatch } from '@/state/hooks';
 
-import { BullpenDisplay } from './BullpenDisplay';
+import { BullpenDisplay, BullpenHeader } from './BullpenDisplay';
 import { BullpenKeypad } from './BullpenKeypad';
 import { BullpenMenuSheet, type BullpenSheet } from './BullpenMenuSheet';
 import { getRecentPitchesHeight, RecentPitches } from './RecentPitches';
@@ -54,7 +54,11 @@ function Bullpen({ record }: { record: GameRecord }): ReactElement {
     );
     return (
         <>
-            <SplitPanes display={<BullpenDisplay game={game} status={status} />} controls={controls} />
+            <SplitPanes
+                header={<BullpenHeader game={game} status={status} />}
+                display={<BullpenDisplay status={status} />}
+                controls={controls}
+            />
             <LiveScreenGuard kind="bullpen" />
             {openSheet === 'menu' && <BullpenMenuSheet gameId={game.id} onOpenSheet={setOpenSheet} onClose={closeSheet} />}
             {openSheet === 'changePitcher' && <ChangePitcherSheet record={record} onClose={closeSheet} />}

@@ -25,7 +25,7 @@ import { LastActionRow } from './LastActionRow';
 import { PitcherStrip } from './PitcherStrip';
 import { PitchKeypad } from './PitchKeypad';
 import { RadarSheet } from './RadarSheet';
-import { Scoreboard } from './Scoreboard';
+import { Scoreboard, ScoreboardHeader } from './Scoreboard';
 
 function LiveGame({ record }: { record: GameRecord }): ReactElement {
     const { game, state } = record;
@@ -56,7 +56,11 @@ function LiveGame({ record }: { record: GameRecord }): ReactElement {
     );
     return (
         <>
-            <SplitPanes display={<Scoreboard game={game} state={state} />} controls={controls} />
+            <SplitPanes
+                header={<ScoreboardHeader sport={game.sport} inningsPlanned={game.inningsPlanned} />}
+                display={<Scoreboard game={game} state={state} />}
+                controls={controls}
+            />
             <LiveScreenGuard kind="game" />
             {openSheet === null && <EndOffer record={record} />}
             {openSheet === 'menu' && <GameMenuSheet gameId={game.id} onOpenSheet={setOpenSheet} onClose={closeSheet} />}

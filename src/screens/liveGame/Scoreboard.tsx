@@ -1,6 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
@@ -25,14 +24,17 @@ interface ScoreboardProps {
 }
 
 // Sizes at scale 1.
-const BASE_WIDTH = 310;
+const BASE_WIDTH = 290;
 const SCORE_HEIGHT = 114 + LAMPS_HEIGHT;
 /** The gaps and the "At bat" caption, which do not shrink. */
 const FIXED_HEIGHT = 36;
 const SCALE_RANGE = { min: 0.5, max: 1.9 };
 const MIN_SCALE_WITH_LINE_SCORE = 0.84;
 
-const SetupHeader = memo(function SetupHeader({ sport, inningsPlanned }: Pick<Game, 'sport' | 'inningsPlanned'>): ReactElement {
+export const ScoreboardHeader = memo(function ScoreboardHeader({
+    sport,
+    inningsPlanned,
+}: Pick<Game, 'sport' | 'inningsPlanned'>): ReactElement {
     return (
         <StackHeader>
             <AppText variant="caption" tone="muted" style={styles.setup}>
@@ -63,7 +65,6 @@ const InningPill = memo(function InningPill({
 
 /** Scales to the space that the keys and the strip leave. On a short screen, the line score gives way first. */
 export function Scoreboard({ game, state }: ScoreboardProps): ReactElement {
-    const { left } = useSafeAreaInsets();
     const [size, handleLayout] = useMeasuredSize({ width: BASE_WIDTH, height: SCORE_HEIGHT + LINE_SCORE_HEIGHT + FIXED_HEIGHT });
     const scalableHeight = size.height - FIXED_HEIGHT;
     const hasLineScore = scalableHeight / (SCORE_HEIGHT + LINE_SCORE_HEIGHT) >= MIN_SCALE_WITH_LINE_SCORE;
@@ -78,44 +79,35 @@ export function Scoreboard({ game, state }: ScoreboardProps): ReactElement {
     );
 
     return (
-        <>
-            <SetupHeader sport={game.sport} inningsPlanned={inningsPlanned} />
-            <View
-                onLayout={handleLayout}
-                style={[
-                    styles.board,
-                    { marginLeft: left, paddingHorizontal: Math.max(12, 14 * scale), gap: Math.max(6, 30 * (scale - 1)) },
-                ]}
+        <View onLayout={handleLayout} style={[styles.board, { gap: Math.max(6, 30 * (scale - 1)) }]}>
+            <ScoreRow
+                game={game}
+                score={state}
+                caption="At bat"
+                captionSide={getBattingSide(half)}
+                scale={scale}
+                accessibilityLabel={describeScoreboard(game, state)}
+                testIdPrefix="scoreboard"
             >
-                <ScoreRow
-                    game={game}
-                    score={state}
-                    caption="At bat"
-                    captionSide={getBattingSide(half)}
-                    scale={scale}
-                    accessibilityLabel={describeScoreboard(game, state)}
-                    testIdPrefix="scoreboard"
-                >
-                    <InningPill inning={inning} half={half} scale={Math.max(0.75, scale)} />
-                    <AppText variant="numeral" size={48 * scale} testID="scoreboard-count">
-                        {state.balls}-{state.strikes}
-                    </AppText>
-                    <AppText variant="label" size={10 * scale} tone="muted">
-                        Count
-                    </AppText>
-                </ScoreRow>
-                <CountLamps balls={state.balls} strikes={state.strikes} outs={state.outs} scale={Math.max(0.7, scale)} />
-                {hasLineScore && (
-                    <LineScoreTable
-                        lineScore={lineScore}
-                        awayName={game.awayName}
-                        homeName={game.homeName}
-                        currentInning={inning}
-                        scale={Math.min(1.5, scale)}
-                    />
-                )}
-            </View>
-        </>
+                <InningPill inning={inning} half={half} scale={Math.max(0.75, scale)} />
+                <AppText variant="numeral" size={48 * scale} testID="scoreboard-count">
+                    {state.balls}-{state.strikes}
+                </AppText>
+                <AppText variant="label" size={10 * scale} tone="muted">
+                    Count
+                </AppText>
+            </ScoreRow>
+            <CountLamps balls={state.balls} strikes={state.strikes} outs={state.outs} scale={Math.max(0.7, scale)} />
+            {hasLineScore && (
+                <LineScoreTable
+                    lineScore={lineScore}
+                    awayName={game.awayName}
+                    homeName={game.homeName}
+                    currentInning={inning}
+                    scale={Math.min(1.5, scale)}
+                />
+            )}
+        </View>
     );
 }
 

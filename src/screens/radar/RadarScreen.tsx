@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/common/IconAction';
-import { ContentColumn } from '@/components/layout/ContentColumn';
 import { NavyPanel } from '@/components/layout/NavyPanel';
 import { SplitPanes } from '@/components/layout/SplitPanes';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -37,20 +36,20 @@ export function RadarScreen(): ReactElement {
         { label: 'Max', value: formatSpeed(statistics?.max, settings.unit) },
     ];
 
+    const header = (
+        <StackHeader title="Radar">
+            <IconAction icon="format-list-numbered" label="Saved speeds" onPress={() => setIsSessionOpen(true)} />
+        </StackHeader>
+    );
     const display = (
-        <>
-            <StackHeader title="Radar">
-                <IconAction icon="format-list-numbered" label="Saved speeds" onPress={() => setIsSessionOpen(true)} />
-            </StackHeader>
-            <ContentColumn style={[styles.fill, isWide && styles.wideDisplay]}>
-                <RadarToolbar
-                    distanceM={distanceM}
-                    onChange={(changedM) => dispatch(distanceUsed({ context: 'radar', distanceM: changedM }))}
-                />
-                <SpeedGauge reading={measurement ?? entries.at(-1)} isSaved={!measurement} />
-                <StatCard stats={stats} />
-            </ContentColumn>
-        </>
+        <View style={[styles.fill, isWide && styles.wideDisplay]}>
+            <RadarToolbar
+                distanceM={distanceM}
+                onChange={(changedM) => dispatch(distanceUsed({ context: 'radar', distanceM: changedM }))}
+            />
+            <SpeedGauge reading={measurement ?? entries.at(-1)} isSaved={!measurement} />
+            <StatCard stats={stats} />
+        </View>
     );
     const controls = (
         <RadarControls
@@ -65,7 +64,7 @@ export function RadarScreen(): ReactElement {
     return (
         <NavyPanel style={styles.fill}>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                <SplitPanes display={display} controls={controls} />
+                <SplitPanes header={header} display={display} controls={controls} />
             </KeyboardAvoidingView>
             {isSessionOpen && <RadarSessionSheet entries={entries} onClose={() => setIsSessionOpen(false)} />}
         </NavyPanel>

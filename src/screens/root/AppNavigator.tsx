@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Notices } from '@/components/overlays/Notices';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
@@ -27,9 +26,8 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
 export function AppNavigator(): ReactElement {
     const preference = useAppSelector((state) => selectSettings(state).theme);
     const systemScheme = useColorScheme();
-    const isMotionReduced = useReducedMotion();
     const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
-    const theme = { ...(isDark ? DARK_THEME : LIGHT_THEME), animation: { scale: isMotionReduced ? 0 : 1 } };
+    const theme = isDark ? DARK_THEME : LIGHT_THEME;
     return (
         <PaperProvider theme={theme}>
             <Stack
