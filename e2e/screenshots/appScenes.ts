@@ -1,0 +1,119 @@
+import { addGame, createLiveGame, FREE_SEASON, LONG_FINAL, SEASON, TRYOUT, type Scene } from './sceneData';
+
+const REPORT_URL = '/report/sample-game-0';
+const PITCHER_URL = '/pitcher/sample-pitcher-0';
+const BACKUP_WITH_PITCHERS = JSON.stringify({
+    type: 'moundside-backup',
+    formatVersion: 1,
+    createdAt: '2027-05-09T16:30:00.000Z',
+    pitchers: SEASON.pitchers,
+    radar: [],
+    games: [],
+});
+
+type Step = NonNullable<Scene['steps']>[number];
+
+function createScrollStep(text: string | RegExp): Step {
+    return (app) =>
+        app
+            .getVisibleText(text)
+            .first()
+            .evaluate((element) => element.setAttribute('data-scroll-anchor', ''));
+}
+
+function createLoadBackupStep(content: string): Step {
+    return async (app) => {
+        const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tapControls('Load a backup')]);
+        await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+    };
+}
+
+export const APP_SCENES: Record<string, Scene> = {
+    'home-empty': { url: '/' },
+    home: { url: '/', data: addGame(SEASON, createLiveGame(62)) },
+    'home-unreadable': { url: '/', data: LONG_FINAL, rawEntries: { 'game:damaged': '{' } },
+
+    'setup-free': { url: '/game/new' },
+    setup: { url: '/game/new', data: SEASON },
+    'setup-longest': { url: '/game/new', data: LONG_FINAL },
+    'setup-errors-locked': {
+        url: '/game/new',
+        data: { games: FREE_SEASON.games },
+        steps: [(app) => app.fillField('Innings', '13'), 'Start'],
+    },
+    'setup-team': { url: '/game/new', data: SEASON, steps: [/^Home team/] },
+    'setup-bullpen': { url: '/bullpen/new', data: SEASON },
+
+    report: { url: REPORT_URL, data: SEASON },
+    'report-longest': { url: '/report/long', data: LONG_FINAL },
+    'report-bullpen': { url: '/report/sample-game-1', data: SEASON },
+    'report-tryout': { url: '/report/tryout', data: addGame(SEASON, TRYOUT) },
+    'report-menu': { url: REPORT_URL, data: SEASON, steps: ['More actions'] },
+    'report-delete': { url: REPORT_URL, data: SEASON, steps: ['Delete'] },
+    'report-unreadable': { url: REPORT_URL, data: SEASON, rawEntries: { 'game:sample-game-0': '{' } },
+    'report-missing': { url: '/report/missing' },
+
+    'history-empty': { url: '/history' },
+    history: { url: '/history', data: SEASON },
+
+    'pitchers-empty': { url: '/pitchers' },
+    pitchers: { url: '/pitchers', data: SEASON },
+    'pitchers-longest': { url: '/pitchers', data: LONG_FINAL },
+    'pitchers-add-error': { url: '/pitchers', steps: ['Add pitcher', '11–12', 'Save'] },
+    'pitchers-discard': { url: '/pitchers', steps: ['Add pitcher', '11–12', 'Close'] },
+    pitcher: { url: PITCHER_URL, data: SEASON },
+    'pitcher-velocity': { url: PITCHER_URL, data: SEASON, steps: [createScrollStep(/^Velocity/)] },
+    'pitcher-career': { url: PITCHER_URL, data: SEASON, steps: [createScrollStep('Career')] },
+    'pitcher-locked': { url: PITCHER_URL, data: FREE_SEASON, steps: [createScrollStep(/^Velocity/)] },
+    'pitcher-empty': { url: '/pitcher/sample-pitcher-4', data: { ...SEASON, games: [] } },
+    'pitcher-longest': { url: '/pitcher/long', data: LONG_FINAL },
+    'pitcher-outing': { url: PITCHER_URL, data: SEASON, steps: [/^Add an outing/] },
+    'pitcher-edit': { url: PITCHER_URL, data: SEASON, steps: ['Edit pitcher'] },
+    'pitcher-delete': { url: PITCHER_URL, data: SEASON, steps: ['Edit pitcher', 'Delete'] },
+    'pitcher-missing': { url: '/pitcher/missing' },
+
+    settings: { url: '/settings' },
+    'settings-premium': { url: '/settings', data: SEASON, steps: [createScrollStep('About')] },
+    'settings-distance': { url: '/settings', steps: [/^Default distance/] },
+    'settings-notice': { url: '/settings?billing=unreachable', steps: ['Restore purchases'] },
+    'backup-confirm': { url: '/settings', steps: [createLoadBackupStep(BACKUP_WITH_PITCHERS)] },
+    'backup-error': { url: '/settings', steps: [createLoadBackupStep(BACKUP_WITH_PITCHERS.slice(0, 200))] },
+    'backup-progress': {
+        url: '/settings',
+        initScript: () => {
+            Blob.prototype.text = () => new Promise(() => undefined);
+        },
+        steps: [createLoadBackupStep(BACKUP_WITH_PITCHERS)],
+    },
+
+    paywall: { url: '/paywall' },
+    'paywall-second-pitcher': { url: '/paywall?feature=multiplePitchers' },
+    'paywall-loading': { url: '/paywall?billing=slow' },
+    'paywall-unavailable': { url: '/paywall?billing=unreachable' },
+    'paywall-pending': { url: '/paywall?billing=pending', steps: [/^Buy/, (app) => app.getVisibleText(/^Waiting/).waitFor()] },
+    'paywall-nothing-to-restore': { url: '/paywall', steps: ['Restore'] },
+    'paywall-premium': { url: '/paywall', data: SEASON },
+
+    'page-missing': { url: '/no/such/page' },
+    'render-error': {
+        url: '/',
+        data: SEASON,
+        steps: [
+            (app) =>
+                app.page.evaluate(() => {
+                    Object.assign(window, { Float64Array: () => undefined });
+                }),
+            /Otters.*May 8/,
+        ],
+    },
+    'storage-error': {
+        url: '/',
+        initScript: () => {
+            Object.defineProperty(Storage.prototype, 'length', {
+                get() {
+                    throw new Error('Injected read failure');
+                },
+            });
+        },
+    },
+};

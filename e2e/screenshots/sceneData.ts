@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import { finalizeGame } from '@/domain/gameLifecycle';
+import { measureTimedSpeed } from '@/domain/radar';
+import type { GameRecord, GameSetup, RadarEntry } from '@/domain/types';
+import { applyScript, buildLiveGame, buildPitcher } from '@test/builders';
+
+import { createFakeEntitlement } from '../../dev/fakeBilling';
+import { createSampleGame, createSampleRoster, createSampleSetup } from '../../dev/sample/sampleData';
+import type { StoredData } from '../../dev/sample/storedDocuments';
+import type { AppDriver } from '../support/fixtures';
+
+export interface Scene {
+    url: string;
+    data?: StoredData;
+    rawEntries?: Record<string, string>;
+    /** Runs in the page before the app starts. */
+    initScript?: () => void;
+    /** Each step is the name of a control to tap, or a function. */
+    steps?: (string | RegExp | ((app: AppDriver) => Promise<unknown>))[];
+}
+
+/** A Sunday morning in the time zone of the Playwright config. */
+export const NOW = new Date('2027-05-09T16:30:00.000Z');
+const STARTED_AT = new Date('2027-05-09T15:00:00.000Z');
+
+const pitchers = createSampleRoster(NOW);
+const history = Array.from({ length: 16 }, (_value, index) => createSampleGame(index, NOW, randomUUID));
+
+export const SEASON: StoredData = { pitchers, games: history, entitlement: createFakeEntitlement(true) };
+export const FREE_SEASON: StoredData = { pitchers, games: history.slice(0, 3) };
+
+export function addGame(data: StoredData, record: GameRecord): StoredData {
+    return { ...data, games: [...(data.games ?? []), record] };
+}
+
+const liveSetup: GameSetup = { ...createSampleSetup(0), startingPitcherId: 'sample-pitcher-5' };
+const TOP_HALF = 'ball strike foul inPlay out strike ball ball strike strike ball foul inPlay inPlay out';
+
+/** The top of the 5th, with a 2-1 count and the starter at `pitchCount`, which is at least 57. */
+export function createLiveGame(pitchCount: number, setup: Partial<GameSetup> = {}) {
+    const script = `${TOP_HALF} run run inPlay endHalf run ${TOP_HALF} endHalf ${TOP_HALF} endHalf run ${TOP_HALF} run run endHalf
+        strike ${'foul '.repeat(pitchCount - 57)} inPlay out ball strike ball`;
+    return buildLiveGame(script, { ...liveSetup, ...setup, id: 'live', startedAt: STARTED_AT.toISOString() });
+}
+
+export function createBullpen(livePitchCount: number, pitchLimit: number | null = null) {
+    const setup = { ...createSampleSetup(1), pitchLimit };
+    return createSampleGame(1, NOW, randomUUID, { gameId: 'live', setup, startedAt: STARTED_AT, livePitchCount });
+}
+
+export const TRYOUT = createSampleGame(1, NOW, randomUUID, {
+    gameId: 'tryout',
+    relieverIds: pitchers.slice(2).map(({ id }) => id),
+    pitchesPerPitcher: 15,
+});
+
+export const RADAR_SESSION: RadarEntry[] = [601, 588, 579, 612, 569, 595, 604, 590].map((elapsedMs, index) => ({
+    ...measureTimedSpeed(14.02, elapsedMs, 'mph').measurement!,
+    id: `entry-${index}`,
+    at: NOW.toISOString(),
+}));
+
+const longNamePitcher = buildPitcher({
+    id: 'long',
+    name: 'Maximiliano Wolfeschlegelstein-Rodríguez',
+    armCare: { ruleSet: 'littleLeagueBaseball', ageGroup: '11-12' },
+});
+
+/** The bottom of the 15th at 23-19, with the longest names and the darkest colors. */
+const longGame = buildLiveGame(
+    `${'run run run ball strike inPlay out foul inPlay endHalf run run run inPlay endHalf '.repeat(6)}
+    ${'endHalf '.repeat(16)} run run run run run ball ball ball inPlay ball strike endHalf run`,
+    {
+        id: 'long',
+        startedAt: STARTED_AT.toISOString(),
+        awayName: 'Westmoreland Wombats',
+        homeName: 'Mammoth Mountaineers',
+        awayColor: '#14306b',
+        homeColor: '#000000',
+        startingPitcherId: 'long',
+        pitchLimit: 200,
+    },
+);
+
+const LONG_NAME_BASE: StoredData = { pitchers: [longNamePitcher, ...pitchers], entitlement: createFakeEntitlement(true) };
+export const LONG_LIVE = addGame(LONG_NAME_BASE, applyScript(longGame, 'pitcher:both:long ball'));
+export const LONG_FINAL = addGame(LONG_NAME_BASE, finalizeGame(longGame, NOW.toISOString()));
