@@ -10,7 +10,7 @@ import { simulateGame, type Simulation } from './simulateGame';
 
 const PITCHER_NAMES = ['Eli Navarro', 'Mateo Ruiz', 'Theo Park', 'June Okafor', 'Sam Whitaker', 'Noor Haddad'];
 const OPPONENT_NAMES = ['Otters', 'Hornets', 'Pilots', 'Red Hawks', 'Mariners'];
-const YOUTH_DISTANCE_M = 14.02;
+export const YOUTH_DISTANCE_M = 14.02;
 
 function getPitcherId(index: number): string {
     return `sample-pitcher-${index % PITCHER_NAMES.length}`;

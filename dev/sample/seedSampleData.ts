@@ -2,7 +2,7 @@ import { GAME_KEY_PREFIX } from '@/state/persistence/documents';
 import type { Services } from '@/services/types';
 
 import { createFakeEntitlement, type FakeBilling } from '../fakeBilling';
-import { createSampleGame, createSampleRoster } from './sampleData';
+import { createSampleGame, createSampleRoster, YOUTH_DISTANCE_M } from './sampleData';
 import { buildStoredDocuments, type StoredData } from './storedDocuments';
 
 export function hasUserData(storageKeys: readonly string[]): boolean {
@@ -18,7 +18,11 @@ export async function seedSampleData({ storage, createId }: Services, billing: F
     }
 
     const now = new Date();
-    await storeData({ pitchers: createSampleRoster(now), entitlement: createFakeEntitlement(true) });
+    await storeData({
+        pitchers: createSampleRoster(now),
+        settings: { defaultDistanceM: YOUTH_DISTANCE_M },
+        entitlement: createFakeEntitlement(true),
+    });
     for (let gameIndex = 0; gameIndex < gameCount; gameIndex += 1)
         await storeData({ games: [createSampleGame(gameIndex, now, createId)] });
     await billing.grantPurchase();

@@ -49,7 +49,7 @@ export function simulateGame(simulation: Simulation): GameRecord {
     const relieverIds = [...simulation.relieverIds];
     const isGame = setup.kind === 'game';
     const results = isGame ? GAME_RESULTS : BULLPEN_RESULTS;
-    const hasRadarGun = getRandom() < 0.25;
+    const hasRadarGun = simulation.seed % 5 === 4;
     let record = createGameRecord(gameId, setup, startedAt.toISOString());
     let stintPitchCount = 0;
 

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { finalizeGame } from '@/domain/gameLifecycle';
 import { measureTimedSpeed } from '@/domain/radar';
 import type { GameRecord, GameSetup, RadarEntry } from '@/domain/types';
-import { applyScript, buildLiveGame, buildPitcher } from '@test/builders';
+import { applyPlays, applyScript, buildLiveGame, buildPitcher } from '@test/builders';
 
 import { createFakeEntitlement } from '../../dev/fakeBilling';
-import { createSampleGame, createSampleRoster, createSampleSetup } from '../../dev/sample/sampleData';
+import { createSampleGame, createSampleRoster, createSampleSetup, YOUTH_DISTANCE_M } from '../../dev/sample/sampleData';
 import type { StoredData } from '../../dev/sample/storedDocuments';
 import type { AppDriver } from '../support/fixtures';
 
@@ -27,7 +27,12 @@ const STARTED_AT = new Date('2027-05-09T15:00:00.000Z');
 const pitchers = createSampleRoster(NOW);
 const history = Array.from({ length: 16 }, (_value, index) => createSampleGame(index, NOW, randomUUID));
 
-export const SEASON: StoredData = { pitchers, games: history, entitlement: createFakeEntitlement(true) };
+export const SEASON: StoredData = {
+    pitchers,
+    games: history,
+    settings: { defaultDistanceM: YOUTH_DISTANCE_M },
+    entitlement: createFakeEntitlement(true),
+};
 export const FREE_SEASON: StoredData = { pitchers, games: history.slice(0, 3) };
 
 export function addGame(data: StoredData, record: GameRecord): StoredData {
@@ -35,13 +40,22 @@ export function addGame(data: StoredData, record: GameRecord): StoredData {
 }
 
 const liveSetup: GameSetup = { ...createSampleSetup(0), startingPitcherId: 'sample-pitcher-5' };
-const TOP_HALF = 'ball strike foul inPlay out strike ball ball strike strike ball foul inPlay inPlay out';
+/** Thirteen pitches and two outs. */
+const HALF = 'ball strike foul inPlay out strike ball ball strike strike ball foul ball inPlay';
 
-/** The top of the 5th, with a 2-1 count and the starter at `pitchCount`, which is at least 57. */
-export function createLiveGame(pitchCount: number, setup: Partial<GameSetup> = {}) {
-    const script = `${TOP_HALF} run run inPlay endHalf run ${TOP_HALF} endHalf ${TOP_HALF} endHalf run ${TOP_HALF} run run endHalf
-        strike ${'foul '.repeat(pitchCount - 57)} inPlay out ball strike ball`;
-    return buildLiveGame(script, { ...liveSetup, ...setup, id: 'live', startedAt: STARTED_AT.toISOString() });
+/** The top of the 5th, with a 2-1 count and the starter at `pitchCount`, which is at least 56. */
+export function createLiveGame(pitchCount: number) {
+    const extraPitches = Array.from(
+        { length: pitchCount - 56 },
+        (_value, index) => ['strike', 'ball', 'strike', 'inPlay'][index % 4],
+    );
+    const script = `${HALF} out run run ${HALF} out run ${HALF} out ${HALF} out ${HALF} out ${HALF} out
+        run ${HALF} out run run ${HALF} out ${extraPitches.join(' ')} inPlay out ball strike`;
+    const speed = measureTimedSpeed(YOUTH_DISTANCE_M, 579, 'mph').measurement!;
+    return applyPlays(buildLiveGame(script, { ...liveSetup, id: 'live', startedAt: STARTED_AT.toISOString() }), [
+        { type: 'saveSpeed', measurement: speed },
+        { type: 'pitch', input: 'ball' },
+    ]);
 }
 
 export function createBullpen(livePitchCount: number, pitchLimit: number | null = null) {
@@ -56,7 +70,7 @@ export const TRYOUT = createSampleGame(1, NOW, randomUUID, {
 });
 
 export const RADAR_SESSION: RadarEntry[] = [601, 588, 579, 612, 569, 595, 604, 590].map((elapsedMs, index) => ({
-    ...measureTimedSpeed(14.02, elapsedMs, 'mph').measurement!,
+    ...measureTimedSpeed(YOUTH_DISTANCE_M, elapsedMs, 'mph').measurement!,
     id: `entry-${index}`,
     at: NOW.toISOString(),
 }));

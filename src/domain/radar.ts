@@ -27,7 +27,7 @@ export function measureTimedSpeed(distanceM: number, intervalMs: number, unit: S
     const speedKph = computeSpeedKph(distanceM, elapsedMs);
     if (speedKph > MAX_TIMED_SPEED_KPH) {
         const maxSpeed = `${Number(formatSpeedDigits(MAX_TIMED_SPEED_KPH, unit))} ${unit}`;
-        return { measurement: null, error: `Over ${maxSpeed}, so it was discarded. Check the distance.` };
+        return { measurement: null, error: `Discarded: over ${maxSpeed}. Check the distance.` };
     }
     return { measurement: { speedKph, speedSource: 'timed', elapsedMs, distanceM }, error: null };
 }

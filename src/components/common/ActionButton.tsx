@@ -62,7 +62,7 @@ export function ActionButton({
             style={[styles.button, { flex, backgroundColor: background, borderColor: border }]}
         >
             {isBusy ? <ActivityIndicator color={foreground} /> : icon && <AppIcon name={icon} color={foreground} />}
-            <AppText variant="heading" color={foreground} numberOfLines={2} isCentered style={styles.label}>
+            <AppText variant="heading" size={17} color={foreground} numberOfLines={2} isCentered style={styles.label}>
                 {label}
             </AppText>
         </Touchable>
@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 8,
-        paddingHorizontal: 8,
+        gap: 6,
+        paddingHorizontal: 6,
         borderRadius: RADII.key,
         borderWidth: 1,
     },

@@ -8,8 +8,9 @@ import { MIN_TARGET_SIZE } from '@/styles/metrics';
 import { useColors } from '@/styles/theme';
 import { TEXT_VARIANTS } from '@/styles/typography';
 
+import { AppText } from '../common/AppText';
 import { IconAction } from '../common/IconAction';
-import { ListRow } from '../common/ListRow';
+import { Fill, Row } from '../common/Row';
 import { FieldError } from './FieldError';
 
 export interface StepperFieldProps<Values extends FieldValues> {
@@ -65,21 +66,32 @@ export function StepperField<Values extends FieldValues>(props: StepperFieldProp
             <IconAction icon="plus" label={`Increase ${label}`} isFilled onPress={() => stepBy(step)} />
         </View>
     );
+    if (isLabelHidden) {
+        return (
+            <View>
+                {stepper}
+                <FieldError message={error?.message} />
+            </View>
+        );
+    }
     return (
-        <View>
-            {isLabelHidden ? (
-                stepper
-            ) : (
-                <ListRow title={label} description={description}>
-                    {stepper}
-                </ListRow>
-            )}
-            <FieldError message={error?.message} />
-        </View>
+        <Row style={styles.row}>
+            <Fill>
+                <AppText variant="strong">{label}</AppText>
+                {description !== undefined && !error && (
+                    <AppText variant="caption" tone="muted">
+                        {description}
+                    </AppText>
+                )}
+                <FieldError message={error?.message} />
+            </Fill>
+            {stepper}
+        </Row>
     );
 }
 
 const styles = StyleSheet.create({
+    row: { paddingVertical: 6 },
     stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     input: {
         ...TEXT_VARIANTS.numeral,

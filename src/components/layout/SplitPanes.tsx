@@ -22,7 +22,7 @@ interface PaneMetrics {
 
 export function getPaneMetrics({ width, height, isWide, isTablet }: Layout, bottomInset: number): PaneMetrics {
     const panePadding = isTablet ? 20 : 12;
-    const displayShare = isTablet && width > height ? 0.58 : 0.5;
+    const displayShare = isTablet && width > height ? 0.58 : 0.48;
     return {
         displayWidth: isWide ? width * displayShare : width,
         panePadding,
@@ -46,7 +46,7 @@ export function SplitPanes({ header, display, controls }: SplitPanesProps): Reac
     };
     return (
         <View style={[styles.fill, isWide && styles.row, { backgroundColor: colors.background }]}>
-            <NavyPanel style={[styles.display, isWide ? { width: displayWidth, paddingBottom: insets.bottom } : styles.fill]}>
+            <NavyPanel style={[styles.display, isWide ? { width: displayWidth, paddingBottom: bottomPadding } : styles.fill]}>
                 <SafeAreaInsetsContext value={displayInsets}>{header}</SafeAreaInsetsContext>
                 <View style={[styles.fill, { paddingLeft: insets.left + panePadding, paddingRight: panePadding }]}>{display}</View>
             </NavyPanel>

@@ -12,6 +12,7 @@ import { Section } from '../common/Section';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { PitcherPicker } from '../pitchers/PitcherPicker';
 import { PitchingForControl } from '../pitchers/PitchingForControl';
+import { RestWarning } from '../pitchers/RestWarning';
 
 interface ChangePitcherSheetProps {
     record: GameRecord;
@@ -44,17 +45,21 @@ export function ChangePitcherSheet({ record, onClose }: ChangePitcherSheetProps)
         onClose();
     }
 
+    const restContext = game.kind === 'game' ? { sport: game.sport, record } : undefined;
     const request = createRequest(pitcherId);
     return (
         <BottomSheet
             title="Change pitcher"
             onClose={onClose}
             footer={
-                <ActionButton
-                    label="Confirm change"
-                    icon={isLocked(request) ? 'lock' : undefined}
-                    onPress={() => requestFeature(request, changePitcher)}
-                />
+                <>
+                    <RestWarning pitcherId={pitcherId} restContext={restContext} />
+                    <ActionButton
+                        label="Confirm change"
+                        icon={isLocked(request) ? 'lock' : undefined}
+                        onPress={() => requestFeature(request, changePitcher)}
+                    />
+                </>
             }
         >
             {game.kind === 'game' && <PitchingForControl teams={game} value={pitchingFor} onChange={setPitchingFor} />}
@@ -63,7 +68,7 @@ export function ChangePitcherSheet({ record, onClose }: ChangePitcherSheetProps)
                     selectedId={pitcherId}
                     onSelect={(pitcher) => setChoice({ pitcherId: pitcher?.id ?? null })}
                     hasNoPitcherOption
-                    restContext={game.kind === 'game' ? { sport: game.sport, record } : undefined}
+                    restContext={restContext}
                     isPitcherLocked={(candidateId) => isLocked(createRequest(candidateId))}
                 />
             </Section>

@@ -64,7 +64,7 @@ export function PitchKey({ gameId, result }: { gameId: string; result: PitchResu
     const { isLandscapePhone } = useLayout();
     const { background, foreground } = PITCH_RESULT_COLORS[result];
     const label = PITCH_RESULT_LABELS[result];
-    const isLarge = !isLandscapePhone && (result === 'ball' || result === 'strike');
+    const portraitSize = result === 'ball' || result === 'strike' ? 38 : 28;
     return (
         <Key
             label={label}
@@ -72,7 +72,7 @@ export function PitchKey({ gameId, result }: { gameId: string; result: PitchResu
             testID={PITCH_KEY_TEST_IDS[result]}
             style={{ backgroundColor: background }}
         >
-            <AppText variant="title" size={isLarge ? 38 : 26} color={foreground}>
+            <AppText variant="title" size={isLandscapePhone ? 24 : portraitSize} color={foreground}>
                 {label}
             </AppText>
         </Key>

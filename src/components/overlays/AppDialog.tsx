@@ -26,7 +26,7 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
                 visible
                 dismissable={onDismiss !== undefined}
                 onDismiss={onDismiss}
-                style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.outline }]}
+                style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outline }]}
             >
                 <ScrollView contentContainerStyle={styles.content}>
                     <AppText role="heading" variant="title" size={26}>

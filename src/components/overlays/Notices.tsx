@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { noticeDismissed, selectNoticeMessage } from '@/state/notice/noticeSlice';
 import { selectIsSaveFailing } from '@/state/persistence/storageStatusSlice';
-import { COLUMN_WIDTH } from '@/styles/metrics';
+import { COLUMN_WIDTH, RADII } from '@/styles/metrics';
 import { MAX_FONT_SCALE } from '@/styles/typography';
 
 import { Badge } from '../common/Badge';
@@ -44,7 +44,8 @@ export function Notices(): ReactElement {
                     onIconPress={dismissNotice}
                     iconAccessibilityLabel="Dismiss"
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    wrapperStyle={[styles.snackbar, { top }]}
+                    style={styles.snackbar}
+                    wrapperStyle={[styles.snackbarArea, { top }]}
                 >
                     {message}
                 </Snackbar>
@@ -55,5 +56,6 @@ export function Notices(): ReactElement {
 
 const styles = StyleSheet.create({
     saveWarning: { position: 'absolute', right: 12, pointerEvents: 'none' },
-    snackbar: { bottom: 'auto', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    snackbar: { borderRadius: RADII.control },
+    snackbarArea: { bottom: 'auto', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

@@ -1,18 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { getRestStatusForGame, type RestContext } from '@/domain/armCare/eligibility';
-import { explainRestStatus } from '@/domain/armCare/restLabels';
-import { getLocalDate } from '@/domain/localDates';
+import type { RestContext } from '@/domain/armCare/eligibility';
 import type { Pitcher } from '@/domain/types';
-import { useGameSummaries } from '@/hooks/useGameSummaries';
-import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectPitchers } from '@/state/pitchers/pitchersSlice';
 import { createPitcher } from '@/state/pitchers/pitcherThunks';
 
-import { Callout } from '../common/Callout';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { PitcherFormSheet } from './PitcherFormSheet';
+import { useRestWarnings } from './RestWarning';
 
 interface PitcherPickerProps {
     selectedId: string | null;
@@ -33,14 +29,8 @@ export function PitcherPicker({
 }: PitcherPickerProps): ReactElement {
     const dispatch = useAppDispatch();
     const pitchers = useAppSelector(selectPitchers);
-    const otherSummaries = useGameSummaries(restContext?.record?.game.id);
-    const now = useNow();
+    const getRestWarning = useRestWarnings(restContext);
     const [isAdding, setIsAdding] = useState(false);
-
-    function getRestWarning(pitcher: Pitcher | undefined): string | null {
-        const status = pitcher && restContext && getRestStatusForGame(pitcher, restContext, otherSummaries, now);
-        return status && !status.isReady ? `${pitcher.name} is resting. ${explainRestStatus(status, getLocalDate(now))}` : null;
-    }
 
     function renderChip(pitcher: Pitcher): ReactElement {
         const isResting = getRestWarning(pitcher) !== null;
@@ -61,7 +51,6 @@ export function PitcherPicker({
         );
     }
 
-    const restWarning = getRestWarning(pitchers.find((pitcher) => pitcher.id === selectedId));
     return (
         <>
             <ChipGroup>
@@ -71,7 +60,6 @@ export function PitcherPicker({
                 )}
                 <ChoiceChip label="Add pitcher" icon="plus" variant="outlined" onPress={() => setIsAdding(true)} />
             </ChipGroup>
-            {restWarning !== null && <Callout icon="sleep" message={restWarning} />}
             {isAdding && (
                 <PitcherFormSheet
                     onSave={(details) => onSelect(dispatch(createPitcher(details)))}

@@ -15,6 +15,8 @@ interface LineScoreTableProps {
     homeName: string;
     /** Highlighted, and kept in view when the innings do not fit. */
     currentInning?: number;
+    /** False for a table that another one continues. */
+    hasTotals?: boolean;
     scale?: number;
 }
 
@@ -30,6 +32,7 @@ interface RunsColumnProps {
 
 const HEADING_HEIGHT = 20;
 const ROW_HEIGHT = 26;
+const TOTALS_WIDTH = 32;
 export const LINE_SCORE_HEIGHT = HEADING_HEIGHT + 2 * ROW_HEIGHT;
 
 const RunsColumn = memo(function RunsColumn({
@@ -69,6 +72,7 @@ export const LineScoreTable = memo(function LineScoreTable({
     awayName,
     homeName,
     currentInning,
+    hasTotals = true,
     scale = 1,
 }: LineScoreTableProps): ReactElement {
     const scrollRef = useRef<ScrollView>(null);
@@ -116,16 +120,18 @@ export const LineScoreTable = memo(function LineScoreTable({
                     />
                 ))}
             </ScrollView>
-            <View>
-                <RunsColumn
-                    heading="R"
-                    away={lineScore.awayRuns}
-                    home={lineScore.homeRuns}
-                    accessibilityLabel={`Runs: ${describeRuns(lineScore.awayRuns, lineScore.homeRuns)}`}
-                    highlight="runs"
-                    scale={scale}
-                    minWidth={32 * scale}
-                />
+            <View style={{ width: TOTALS_WIDTH * scale }}>
+                {hasTotals && (
+                    <RunsColumn
+                        heading="R"
+                        away={lineScore.awayRuns}
+                        home={lineScore.homeRuns}
+                        accessibilityLabel={`Runs: ${describeRuns(lineScore.awayRuns, lineScore.homeRuns)}`}
+                        highlight="runs"
+                        scale={scale}
+                        minWidth={columnWidth}
+                    />
+                )}
             </View>
         </View>
     );
@@ -133,7 +139,7 @@ export const LineScoreTable = memo(function LineScoreTable({
 
 const styles = StyleSheet.create({
     table: { flexDirection: 'row' },
-    names: { width: '22%', justifyContent: 'flex-end' },
+    names: { width: '22%', paddingRight: 4, justifyContent: 'flex-end' },
     innings: { flexGrow: 1 },
     column: { flexGrow: 1, alignItems: 'center' },
     cell: { justifyContent: 'center' },

@@ -12,6 +12,8 @@ interface ScoreRowProps {
     caption: string;
     captionSide: Side | null;
     scale: number;
+    /** Puts the teams above each other, for a tall pane. */
+    isStacked?: boolean;
     /** What a screen reader speaks in place of the row's parts. */
     accessibilityLabel: string;
     testIdPrefix: string;
@@ -25,6 +27,7 @@ export function ScoreRow({
     caption,
     captionSide,
     scale,
+    isStacked,
     accessibilityLabel,
     testIdPrefix,
     children,
@@ -43,7 +46,7 @@ export function ScoreRow({
     }
 
     return (
-        <View accessible role="summary" aria-label={accessibilityLabel} style={styles.row}>
+        <View accessible role="summary" aria-label={accessibilityLabel} style={isStacked ? styles.stack : styles.row}>
             {renderTeam('away')}
             <View style={[styles.center, { minWidth: 96 * scale }]}>{children}</View>
             {renderTeam('home')}
@@ -53,5 +56,6 @@ export function ScoreRow({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
+    stack: { gap: 20 },
     center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8 },
 });

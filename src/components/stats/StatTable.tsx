@@ -11,13 +11,13 @@ interface StatTableProps {
     title: string;
     headings: string[];
     rows: { label: string; description?: string; values: (string | number)[] }[];
-    /** The width of each value column at the default text size. */
+    /** The width of each value column on a portrait phone. */
     columnWidth: number;
 }
 
 export function StatTable({ title, headings, rows, columnWidth }: StatTableProps): ReactElement {
-    const { fontScale, isWide } = useLayout();
-    const cellStyle = [styles.cell, { width: columnWidth * (isWide ? 1.3 : fontScale) }];
+    const { isWide } = useLayout();
+    const cellStyle = [styles.cell, { width: columnWidth * (isWide ? 1.3 : 1) }];
     return (
         <RowGroup>
             <Row style={styles.row}>
@@ -27,7 +27,7 @@ export function StatTable({ title, headings, rows, columnWidth }: StatTableProps
                     </AppText>
                 </Fill>
                 {headings.map((heading) => (
-                    <AppText key={heading} aria-hidden variant="label" tone="muted" style={cellStyle}>
+                    <AppText key={heading} aria-hidden allowFontScaling={isWide} variant="label" tone="muted" style={cellStyle}>
                         {heading}
                     </AppText>
                 ))}

@@ -24,7 +24,7 @@ export function HomeActions(): ReactElement {
                     label="Bullpen session"
                     icon="baseball"
                     variant="secondary"
-                    flex={3}
+                    flex={3.7}
                     onPress={() => router.navigate('/bullpen/new')}
                     testID="home-bullpen"
                 />

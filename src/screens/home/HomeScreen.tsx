@@ -22,7 +22,7 @@ import { HomeActions } from './HomeActions';
 import { LiveGameCard } from './LiveGameCard';
 import { ReadErrorCallouts } from './ReadErrorCallouts';
 
-const RECENT_ROW_COUNT = 4;
+const RECENT_ROW_COUNT = 5;
 
 export function HomeScreen(): ReactElement {
     const liveRecords = useLiveRecords();

@@ -133,6 +133,6 @@ export function EditScoreSheet({ record: { game, state }, onClose }: EditScoreSh
 }
 
 const styles = StyleSheet.create({
-    runsRow: { gap: 4, paddingVertical: 8 },
-    inningCell: { minWidth: 16 },
+    runsRow: { gap: 10, marginHorizontal: -8, paddingVertical: 8 },
+    inningCell: { minWidth: 16, textAlign: 'center' },
 });

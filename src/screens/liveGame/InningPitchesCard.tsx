@@ -18,7 +18,7 @@ interface InningPitchesCardProps {
 const MAX_BAR_COUNT = 9;
 const BAR_TEXT_HEIGHT = 52;
 /** A bar of this many pitches, a long inning, fills the card. */
-const FULL_BAR_COUNT = 25;
+const FULL_BAR_COUNT = 18;
 
 export function InningPitchesCard({ pitches, currentInning }: InningPitchesCardProps): ReactElement {
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: 0 });

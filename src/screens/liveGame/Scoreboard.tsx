@@ -12,6 +12,7 @@ import { buildLineScore } from '@/domain/lineScore';
 import { describeScoreboard } from '@/domain/scoreboardLabels';
 import { getBattingSide } from '@/domain/sides';
 import type { Game, GameState } from '@/domain/types';
+import { useLayout } from '@/hooks/useLayout';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { RADII } from '@/styles/metrics';
 import { palette } from '@/styles/palette';
@@ -27,9 +28,11 @@ interface ScoreboardProps {
 const BASE_WIDTH = 290;
 const SCORE_HEIGHT = 114 + LAMPS_HEIGHT;
 /** The gaps and the "At bat" caption, which do not shrink. */
-const FIXED_HEIGHT = 36;
+const FIXED_HEIGHT = 40;
 const SCALE_RANGE = { min: 0.5, max: 1.9 };
-const MIN_SCALE_WITH_LINE_SCORE = 0.84;
+const MIN_SCALE_WITH_LINE_SCORE = 0.8;
+/** A portrait tablet's pane is tall and narrow, so the teams and the count go above each other. */
+const STACKED_HEIGHT = 560;
 
 export const ScoreboardHeader = memo(function ScoreboardHeader({
     sport,
@@ -66,10 +69,11 @@ const InningPill = memo(function InningPill({
 /** Scales to the space that the keys and the strip leave. On a short screen, the line score gives way first. */
 export function Scoreboard({ game, state }: ScoreboardProps): ReactElement {
     const [size, handleLayout] = useMeasuredSize({ width: BASE_WIDTH, height: SCORE_HEIGHT + LINE_SCORE_HEIGHT + FIXED_HEIGHT });
-    const scalableHeight = size.height - FIXED_HEIGHT;
+    const scalableHeight = size.height - FIXED_HEIGHT * useLayout().fontScale;
     const hasLineScore = scalableHeight / (SCORE_HEIGHT + LINE_SCORE_HEIGHT) >= MIN_SCALE_WITH_LINE_SCORE;
     const heightScale = scalableHeight / (SCORE_HEIGHT + (hasLineScore ? LINE_SCORE_HEIGHT : 0));
     const scale = clampToRange(Math.min(heightScale, size.width / BASE_WIDTH), SCALE_RANGE);
+    const scoreScale = Math.max(scale, size.height / STACKED_HEIGHT);
 
     const { status, inningsPlanned } = game;
     const { inning, half, runsByInning, homeRuns, awayRuns } = state;
@@ -85,15 +89,16 @@ export function Scoreboard({ game, state }: ScoreboardProps): ReactElement {
                 score={state}
                 caption="At bat"
                 captionSide={getBattingSide(half)}
-                scale={scale}
+                scale={scoreScale}
+                isStacked={scoreScale > scale}
                 accessibilityLabel={describeScoreboard(game, state)}
                 testIdPrefix="scoreboard"
             >
-                <InningPill inning={inning} half={half} scale={Math.max(0.75, scale)} />
-                <AppText variant="numeral" size={48 * scale} testID="scoreboard-count">
+                <InningPill inning={inning} half={half} scale={Math.max(0.75, scoreScale)} />
+                <AppText variant="numeral" size={48 * scoreScale} testID="scoreboard-count">
                     {state.balls}-{state.strikes}
                 </AppText>
-                <AppText variant="label" size={10 * scale} tone="muted">
+                <AppText variant="label" size={10 * scoreScale} tone="muted">
                     Count
                 </AppText>
             </ScoreRow>

@@ -59,7 +59,7 @@ export function MovePitchesSheet({ record, firstRow, onClose }: MovePitchesSheet
                     control={control}
                     name="countText"
                     label="Pitches to move"
-                    description={`From pitch ${linePitchNumber} on`}
+                    description={`From pitch ${linePitchNumber}`}
                     range={range}
                 />
             </RowGroup>

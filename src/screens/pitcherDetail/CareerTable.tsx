@@ -23,5 +23,5 @@ export function CareerTable({ totals: { game, bullpen } }: CareerTableProps): Re
         { label: 'Strikeouts (K)', values: [game.strikeoutCount, NOT_APPLICABLE] },
         { label: 'Walks (BB)', values: [game.walkCount, NOT_APPLICABLE] },
     ];
-    return <StatTable title="Career" headings={['Games', 'Bullpens']} rows={rows} columnWidth={68} />;
+    return <StatTable title="Career" headings={['Games', 'Bullpens']} rows={rows} columnWidth={80} />;
 }

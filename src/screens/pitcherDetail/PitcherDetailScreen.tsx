@@ -47,9 +47,9 @@ function PitcherDetail({ pitcher }: { pitcher: Pitcher }): ReactElement {
                     <GridColumn>
                         {restStatus && <ArmCareCard pitcher={pitcher} status={restStatus} summaries={summaries} today={today} />}
                         <VelocityCard career={career} today={today} />
+                        {hasAppearances && <OutingChartCard appearances={career.appearances} />}
                     </GridColumn>
                     <GridColumn>
-                        {hasAppearances && <OutingChartCard appearances={career.appearances} />}
                         {hasAppearances && <CareerTable totals={career.totals} />}
                         {pitcher.armCare && restStatus && <RestTable profile={pitcher.armCare} rule={restStatus.rule} />}
                     </GridColumn>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Fill, Row } from '@/components/common/Row';
@@ -31,18 +32,20 @@ export function PitcherHero({ pitcher: { name, throws, armCare }, career, restSt
     ];
     return (
         <HeroPanel>
-            <Row>
-                <Fill>
-                    <AppText role="heading" variant="title">
-                        {name}
-                    </AppText>
-                    <AppText variant="caption" tone="muted">
-                        {THROWS_LABELS[throws]}
-                        {armCare && ` · ages ${formatAgeGroup(armCare.ageGroup, armCare.ruleSet)}`}
-                    </AppText>
-                </Fill>
-                {restStatus && <RestBadge status={restStatus} />}
-            </Row>
+            <View>
+                <AppText role="heading" variant="title">
+                    {name}
+                </AppText>
+                <Row>
+                    <Fill>
+                        <AppText variant="caption" tone="muted">
+                            {THROWS_LABELS[throws]}
+                            {armCare && ` · ages ${formatAgeGroup(armCare.ageGroup, armCare.ruleSet)}`}
+                        </AppText>
+                    </Fill>
+                    {restStatus && <RestBadge status={restStatus} />}
+                </Row>
+            </View>
             <StatCard stats={stats} />
         </HeroPanel>
     );

@@ -5,6 +5,7 @@ import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
 import { formatPitchCount, formatQuantity } from '@/domain/labels';
+import { clampToRange } from '@/domain/limits';
 import { formatLocalDate, getLocalDate } from '@/domain/localDates';
 import { convertFromKph } from '@/domain/speedUnits';
 import type { SpeedUnit } from '@/domain/types';
@@ -24,13 +25,14 @@ interface VelocityChartProps {
 const PLOT_HEIGHT = 150;
 const AXIS_WIDTH = 32;
 const EDGE_SPACING = 8;
+const POINT_RADIUS_RANGE = { min: 1.5, max: 4 };
 
 export const VelocityChart = memo(function VelocityChart({ page, unit }: VelocityChartProps): ReactElement {
     const colors = useColors();
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
     const outings = listPageSpeeds(page);
     const speeds = outings.flatMap((outing) => outing.speeds.map((speed) => ({ ...speed, startedAt: outing.startedAt })));
-    const radius = speeds.length > 150 ? 2 : 3.5;
+    const radius = clampToRange(24 / Math.sqrt(speeds.length), POINT_RADIUS_RANGE);
     const points = speeds.map(({ speedKph, isEstimate }) => ({
         value: convertFromKph(speedKph, unit),
         dataPointColor: isEstimate ? palette.slate500 : colors.text,

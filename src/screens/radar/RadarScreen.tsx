@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/common/Card';
 import { IconAction } from '@/components/common/IconAction';
 import { NavyPanel } from '@/components/layout/NavyPanel';
 import { SplitPanes } from '@/components/layout/SplitPanes';
@@ -18,12 +19,13 @@ import { selectRadarEntries } from '@/state/radar/radarSlice';
 import { saveRadarEntry } from '@/state/radar/radarThunks';
 import { distanceUsed, selectSettings } from '@/state/settings/settingsSlice';
 
+import { RadarEntryList } from './RadarEntryList';
 import { RadarSessionSheet } from './RadarSessionSheet';
 import { SpeedGauge } from './SpeedGauge';
 
 export function RadarScreen(): ReactElement {
     const dispatch = useAppDispatch();
-    const { height, isWide } = useLayout();
+    const { height, isTablet, isLandscapePhone } = useLayout();
     const settings = useAppSelector(selectSettings);
     const entries = useAppSelector(selectRadarEntries);
     const distanceM = getInitialDistanceM(settings, 'radar');
@@ -42,7 +44,7 @@ export function RadarScreen(): ReactElement {
         </StackHeader>
     );
     const display = (
-        <View style={[styles.fill, isWide && styles.wideDisplay]}>
+        <View style={styles.fill}>
             <RadarToolbar
                 distanceM={distanceM}
                 onChange={(changedM) => dispatch(distanceUsed({ context: 'radar', distanceM: changedM }))}
@@ -52,14 +54,21 @@ export function RadarScreen(): ReactElement {
         </View>
     );
     const controls = (
-        <RadarControls
-            distanceM={distanceM}
-            initialMode="timed"
-            measurement={measurement}
-            onMeasure={setMeasurement}
-            onSave={(savedMeasurement) => dispatch(saveRadarEntry(savedMeasurement))}
-            padHeight={isWide ? height : height * 0.4 - 112}
-        />
+        <>
+            {isTablet && (
+                <Card style={styles.entryList}>
+                    <RadarEntryList entries={entries} />
+                </Card>
+            )}
+            <RadarControls
+                distanceM={distanceM}
+                initialMode="timed"
+                measurement={measurement}
+                onMeasure={setMeasurement}
+                onSave={(savedMeasurement) => dispatch(saveRadarEntry(savedMeasurement))}
+                padHeight={isLandscapePhone ? height : height * 0.4 - 112}
+            />
+        </>
     );
     return (
         <NavyPanel style={styles.fill}>
@@ -73,5 +82,5 @@ export function RadarScreen(): ReactElement {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    wideDisplay: { paddingBottom: 16 },
+    entryList: { flex: 1, marginBottom: 12, paddingVertical: 0 },
 });

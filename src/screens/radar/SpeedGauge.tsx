@@ -18,7 +18,7 @@ const CAPTIONS_HEIGHT = 64;
 /** Draws the arc where there is room for it, and only the digits elsewhere. */
 export function SpeedGauge({ reading, isSaved }: Omit<SpeedReadoutProps, 'digitSize'>): ReactElement {
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
-    const width = Math.min(size.width * 0.86, (size.height - 12) / ASPECT_RATIO);
+    const width = Math.min(size.width * 0.9, (size.height - 20) / ASPECT_RATIO);
     const filledLength = ARC_LENGTH * Math.min(1, (reading?.speedKph ?? 0) / MAX_TIMED_SPEED_KPH);
     return (
         <View onLayout={handleLayout} style={styles.area}>

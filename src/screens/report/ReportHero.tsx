@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { splitIntoRows } from '@/components/layout/Grid';
 import { HeroPanel } from '@/components/layout/HeroPanel';
 import { LineScoreTable } from '@/components/scoreboard/LineScoreTable';
 import { ScoreRow } from '@/components/scoreboard/ScoreRow';
@@ -18,6 +19,8 @@ import { useLayout } from '@/hooks/useLayout';
 interface ReportHeroProps {
     report: GameReport;
 }
+
+const INNINGS_PER_ROW = 9;
 
 function BullpenHero({ report: { title, log, unit } }: ReportHeroProps): ReactElement {
     const pitches = log.map(({ pitch }) => pitch);
@@ -43,6 +46,7 @@ export function ReportHero({ report }: ReportHeroProps): ReactElement {
     if (!lineScore) return <BullpenHero report={report} />;
 
     const scale = isTablet ? 1.3 : 1;
+    const inningRows = splitIntoRows(lineScore.innings, INNINGS_PER_ROW);
     return (
         <HeroPanel>
             <ScoreRow
@@ -56,7 +60,16 @@ export function ReportHero({ report }: ReportHeroProps): ReactElement {
             >
                 <Badge label={status} tone="tonal" />
             </ScoreRow>
-            <LineScoreTable lineScore={lineScore} awayName={game.awayName} homeName={game.homeName} scale={scale} />
+            {inningRows.map((innings, index) => (
+                <LineScoreTable
+                    key={index}
+                    lineScore={{ ...lineScore, innings }}
+                    awayName={game.awayName}
+                    homeName={game.homeName}
+                    hasTotals={index === inningRows.length - 1}
+                    scale={scale}
+                />
+            ))}
         </HeroPanel>
     );
 }

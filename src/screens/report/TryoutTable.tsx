@@ -22,7 +22,7 @@ export function TryoutTable({ lines, unit }: TryoutTableProps): ReactElement {
         }));
     return (
         <Section title="Side by side">
-            <StatTable title="Pitcher" headings={['Strike %', `Typical ${unit}`, `Max ${unit}`]} rows={rows} columnWidth={52} />
+            <StatTable title="Pitcher" headings={['Strike\n%', `Typical\n${unit}`, `Max\n${unit}`]} rows={rows} columnWidth={56} />
         </Section>
     );
 }

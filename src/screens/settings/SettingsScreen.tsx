@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Section } from '@/components/common/Section';
-import { createOptions, SegmentedControl } from '@/components/common/SegmentedControl';
 import { Grid, GridColumn } from '@/components/layout/Grid';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { UnitToggle } from '@/components/radar/UnitToggle';
-import type { ThemePreference } from '@/domain/types';
 import { useIsPortraitLocked } from '@/hooks/useIsPortraitLocked';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { preferencesChanged, selectSettings } from '@/state/settings/settingsSlice';
@@ -20,8 +18,7 @@ import { BackupSection } from './BackupSection';
 import { DefaultDistanceRow } from './DefaultDistanceRow';
 import { PremiumSection } from './PremiumSection';
 import { SwitchRow } from './SwitchRow';
-
-const THEME_OPTIONS = createOptions<ThemePreference>({ system: 'Auto', light: 'Light', dark: 'Dark' });
+import { ThemeRow } from './ThemeRow';
 
 export function SettingsScreen(): ReactElement {
     const dispatch = useAppDispatch();
@@ -54,15 +51,7 @@ export function SettingsScreen(): ReactElement {
                                     isOn={isPortraitLocked}
                                     onChange={(portraitLock) => dispatch(preferencesChanged({ portraitLock }))}
                                 />
-                                <ListRow icon="theme-light-dark" title="Theme">
-                                    <SegmentedControl
-                                        label="Theme"
-                                        options={THEME_OPTIONS}
-                                        value={settings.theme}
-                                        onChange={(theme) => dispatch(preferencesChanged({ theme }))}
-                                        isCompact
-                                    />
-                                </ListRow>
+                                <ThemeRow />
                             </RowGroup>
                         </Section>
                     </GridColumn>

@@ -15,6 +15,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { PitcherPicker } from '@/components/pitchers/PitcherPicker';
 import { PitchingForControl } from '@/components/pitchers/PitchingForControl';
+import { RestWarning } from '@/components/pitchers/RestWarning';
 import { DistanceSheet } from '@/components/radar/DistanceSheet';
 import { describeProfile } from '@/domain/armCare/restLabels';
 import { formatDistance } from '@/domain/distance';
@@ -42,6 +43,7 @@ function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
     const armCare = useAppSelector(selectPitchers).find((pitcher) => pitcher.id === setup.startingPitcherId)?.armCare;
     const startRequest: FeatureRequest = { feature: 'unlimitedGames', savedGameCount: useAppSelector(selectSavedGameCount) };
     const isGame = kind === 'game';
+    const restContext = isGame ? { sport: setup.sport } : undefined;
 
     const openNewGame = useSingleCall((validSetup: GameSetup) => {
         router.replace(getGamePath({ id: dispatch(startGame(validSetup)), kind, status: 'live' }));
@@ -49,9 +51,10 @@ function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
 
     const footer = (
         <>
+            <RestWarning pitcherId={setup.startingPitcherId} restContext={restContext} />
             {isLocked(startRequest) && (
                 <AppText variant="caption" tone="muted" isCentered>
-                    Free keeps {FREE_SAVED_GAME_LIMIT} games. Delete one, or get Premium.
+                    Free keeps {FREE_SAVED_GAME_LIMIT} games. Delete one or upgrade.
                 </AppText>
             )}
             <ActionButton
@@ -71,7 +74,7 @@ function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
                     <PitcherPicker
                         selectedId={setup.startingPitcherId}
                         onSelect={(pitcher) => applyChoices({ startingPitcherId: pitcher?.id ?? null })}
-                        restContext={isGame ? { sport: setup.sport } : undefined}
+                        restContext={restContext}
                     />
                 </Section>
                 {isGame && (

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { IconAction } from '@/components/common/IconAction';
 import { Fill, Row } from '@/components/common/Row';
@@ -47,7 +46,7 @@ export function TeamCards({ setup, onChange }: TeamCardsProps): ReactElement {
                         </Fill>
                         <TeamMarker color={getTeamColor(setup, side)} width={22} height={22} />
                     </Row>
-                    <AppText variant="heading" size={17} numberOfLines={2}>
+                    <AppText variant="title" size={19} numberOfLines={2}>
                         {getTeamName(setup, side)}
                     </AppText>
                 </Card>
@@ -56,7 +55,7 @@ export function TeamCards({ setup, onChange }: TeamCardsProps): ReactElement {
     }
 
     return (
-        <ButtonRow>
+        <View style={[styles.row, !hasCustomName && styles.spaced]}>
             {renderCard('away')}
             {hasCustomName && (
                 <IconAction icon="swap-horizontal" label="Swap home and away" onPress={() => onChange(swapTeams(setup))} />
@@ -70,11 +69,13 @@ export function TeamCards({ setup, onChange }: TeamCardsProps): ReactElement {
                     onClose={() => setEditedSide(null)}
                 />
             )}
-        </ButtonRow>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    spaced: { gap: 8 },
     target: { flex: 1 },
-    card: { flexGrow: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 10 },
+    card: { flexGrow: 1, gap: 0, paddingHorizontal: 10, paddingVertical: 10 },
 });
