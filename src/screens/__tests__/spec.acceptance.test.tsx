@@ -3,11 +3,8 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { advanceTime, getControl, launchApp, pressControls, pressKeys, relaunchApp, renderApp, screen, timePitch } from '@test/app';
 import { applyPlays, buildFinalGame, buildLiveGame, buildPitcher, TIMED_SPEED } from '@test/builders';
+import { openLiveGame } from '@test/liveGame';
 import { createTestServices } from '@test/testServices';
-
-function openLiveGame(script: string, setup = {}) {
-    return launchApp({ games: [buildLiveGame(script, { id: 'live', ...setup })] }, '/game/live');
-}
 
 describe('1. Empty start', () => {
     it('shows the empty state on Home', async () => {
