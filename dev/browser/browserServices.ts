@@ -5,13 +5,12 @@ import type { BackButton, FilePicker, KeyValueStorage, Services } from '@/servic
 
 import { createFakeBilling, FAKE_BILLING_MODES, type FakeBilling } from '../fakeBilling';
 import { hasUserData, seedSampleData } from '../sample/seedSampleData';
-import { createIndexedDbStorage } from './indexedDbStorage';
+import { createIndexedDbStorage, STORAGE_CHOICE_KEY } from './indexedDbStorage';
 import { browserSharing } from './sharePreview';
 
 const PAYMENT_DELAY_MS = 400;
 /** What fits the 5 MB of localStorage, which backs AsyncStorage in a browser, with room left to play. */
 const MAX_LOCAL_STORAGE_GAMES = 40;
-const STORAGE_CHOICE_KEY = 'dev:indexed-db';
 
 const filePicker: FilePicker = {
     pickFile: () =>

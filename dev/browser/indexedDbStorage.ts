@@ -1,7 +1,9 @@
 import type { KeyValueStorage } from '@/services/types';
 
-const DATABASE_NAME = 'moundside';
-const STORE_NAME = 'documents';
+export const DATABASE_NAME = 'moundside';
+export const STORE_NAME = 'documents';
+/** The browser preview uses this storage while localStorage holds this key. */
+export const STORAGE_CHOICE_KEY = 'dev:indexed-db';
 
 function waitForRequest<Result>(request: IDBRequest<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
