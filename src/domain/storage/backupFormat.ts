@@ -4,6 +4,7 @@ import type { GameRecord, IsoDateTime, Pitch, Pitcher, RadarEntry } from '../typ
 import { FORMAT_VERSION, gameRecordSchema, radarSessionSchema, rosterSchema } from './schemas';
 
 const BACKUP_TYPE = 'moundside-backup';
+const BACKUP_PREFIX = `{"type":"${BACKUP_TYPE}"`;
 const MAX_BACKUP_MB = 200;
 
 /** A backup that cannot be written or read. Its message is for the user. */
@@ -48,7 +49,7 @@ const packedBackupSchema = z.object({
 const packedGameSchema = z.looseObject({
     game: z.looseObject({ id: z.string() }),
     pitcherIds: z.array(z.unknown()),
-    pitchRows: z.array(z.custom<unknown[]>(Array.isArray)),
+    pitchRows: z.array(z.custom<[number, ...unknown[]]>((row) => Array.isArray(row) && typeof row[0] === 'number')),
 });
 
 /** Applies to writing and to reading, so that the app can load any backup that it writes. */
@@ -82,7 +83,7 @@ function parseBackupJson(text: string): unknown {
     try {
         return JSON.parse(json);
     } catch {
-        const isBackup = json.startsWith('{') && json.includes(BACKUP_TYPE);
+        const isBackup = BACKUP_PREFIX.startsWith(json) || (json.startsWith('{') && json.includes(BACKUP_TYPE));
         throw new BackupError(
             isBackup ? 'This backup is cut short or damaged. Copy it again from where you saved it.' : NOT_A_BACKUP_MESSAGE,
         );
@@ -105,7 +106,7 @@ export function parseBackup(text: string): PackedBackup {
 
 function expandPitchRows({ pitcherIds, pitchRows, ...record }: z.infer<typeof packedGameSchema>): unknown {
     const pitches = pitchRows.map((row, rowIndex) => {
-        const pitch: Record<string, unknown> = { gameId: record.game.id, pitcherId: pitcherIds[Number(row[0])], seq: rowIndex + 1 };
+        const pitch: Record<string, unknown> = { gameId: record.game.id, pitcherId: pitcherIds[row[0]], seq: rowIndex + 1 };
         PITCH_ROW_FIELDS.forEach((field, fieldIndex) => (pitch[field] = row[fieldIndex + 1]));
         return pitch;
     });

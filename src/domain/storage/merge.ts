@@ -6,20 +6,27 @@ export function isNewer(incoming: { updatedAt: IsoDateTime }, current: { updated
     return current === undefined || incoming.updatedAt > current.updatedAt;
 }
 
-/** Merges by id. The copy of a pitcher that was updated later is kept. */
+/** Returns `at`, or 1 ms after `updatedAt` if the clock is behind it, so that an edit is always newer than its original. */
+export function getNextUpdatedAt(updatedAt: IsoDateTime, at: IsoDateTime): IsoDateTime {
+    return at > updatedAt ? at : new Date(Date.parse(updatedAt) + 1).toISOString();
+}
+
+/** Merges by id. The copy of a pitcher that was updated later is kept. Returns `current` itself when nothing changes. */
 export function mergeRosters(current: Pitcher[], incoming: Pitcher[]): Pitcher[] {
     const pitchersById = new Map(current.map((pitcher) => [pitcher.id, pitcher]));
     for (const pitcher of incoming) {
         if (isNewer(pitcher, pitchersById.get(pitcher.id))) pitchersById.set(pitcher.id, pitcher);
     }
-    return [...pitchersById.values()];
+    const merged = [...pitchersById.values()];
+    return merged.every((pitcher, index) => pitcher === current[index]) ? current : merged;
 }
 
-/** Merges by id, oldest first. Entries of `incoming` are added only up to `MAX_RADAR_ENTRIES`. */
+/** Merges by id, oldest first, adding only up to `MAX_RADAR_ENTRIES`. Returns `current` itself when nothing is added. */
 export function mergeRadarSessions(current: RadarEntry[], incoming: RadarEntry[]): RadarEntry[] {
     const entriesById = new Map(current.map((entry) => [entry.id, entry]));
     for (const entry of incoming) {
         if (!entriesById.has(entry.id) && entriesById.size < MAX_RADAR_ENTRIES) entriesById.set(entry.id, entry);
     }
+    if (entriesById.size === current.length) return current;
     return [...entriesById.values()].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }

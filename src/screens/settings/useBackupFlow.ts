@@ -14,6 +14,7 @@ import {
 } from '@/state/backup/backupThunks';
 import type { ProgressListener } from '@/state/backup/batches';
 import { useAppDispatch } from '@/state/hooks';
+import { flushWrites } from '@/state/persistence/autosave';
 
 type BackupStep =
     | { type: 'progress'; title: string; fraction: number }
@@ -28,6 +29,10 @@ interface BackupFlow {
     loadBackup: (backup: Backup) => void;
     closeDialog: () => void;
 }
+
+const SAVE_FAILURE_MESSAGE = 'The file couldn’t be written. Check the free space on this device and try again.';
+const LOAD_FAILURE_MESSAGE = 'The file couldn’t be read. Download it to this device and try again.';
+const STORAGE_FAILURE_MESSAGE = 'This device can’t save right now. Free some space, then load the backup again.';
 
 function listQuantities(countsByNoun: Record<string, number>): string {
     const entries = Object.entries(countsByNoun).filter(([, count]) => count > 0);
@@ -58,15 +63,12 @@ export function useBackupFlow(): BackupFlow {
         return showProgress;
     }
 
-    function runStep(failureTitle: string, getNextStep: () => Promise<BackupStep | null>): void {
+    function runStep(failureTitle: string, failureMessage: string, getNextStep: () => Promise<BackupStep | null>): void {
         runTask(async () => {
             try {
                 setStep(await getNextStep());
             } catch (error) {
-                const message =
-                    error instanceof BackupError
-                        ? error.message
-                        : 'The file couldn’t be opened. Check the free space on this device and try again.';
+                const message = error instanceof BackupError ? error.message : failureMessage;
                 setStep({ type: 'result', title: failureTitle, message });
             }
         });
@@ -88,8 +90,10 @@ export function useBackupFlow(): BackupFlow {
         const file = await filePicker.pickFile();
         if (!file) return null;
         const backup = await readBackupFile(file, startProgress('Checking the backup'));
-        const message = describeImport(dispatch(previewImport(backup)));
+        const message = describeImport(await dispatch(previewImport(backup, startProgress('Comparing with your games'))));
         if (message !== null) return { type: 'confirm', backup, message };
+        // An earlier load that could not be saved is still in memory, so the preview finds nothing new.
+        if (!(await dispatch(flushWrites()))) throw new BackupError(STORAGE_FAILURE_MESSAGE);
         return { type: 'result', title: 'Nothing new to load', message: 'This device already has everything in that backup.' };
     }
 
@@ -100,9 +104,9 @@ export function useBackupFlow(): BackupFlow {
 
     return {
         step,
-        saveBackup: () => runStep('Couldn’t save the backup', shareBackupFile),
-        chooseBackup: () => runStep('Nothing was loaded', inspectBackupFile),
-        loadBackup: (backup) => runStep('Couldn’t finish loading', () => mergeBackup(backup)),
+        saveBackup: () => runStep('Couldn’t save the backup', SAVE_FAILURE_MESSAGE, shareBackupFile),
+        chooseBackup: () => runStep('Nothing was loaded', LOAD_FAILURE_MESSAGE, inspectBackupFile),
+        loadBackup: (backup) => runStep('Couldn’t finish loading', STORAGE_FAILURE_MESSAGE, () => mergeBackup(backup)),
         closeDialog: () => setStep(null),
     };
 }

@@ -9,7 +9,7 @@ import {
     type BackupHeader,
 } from '@/domain/storage/backupFormat';
 import { isNewer, mergeRadarSessions } from '@/domain/storage/merge';
-import type { Game, GameRecord } from '@/domain/types';
+import type { GameRecord } from '@/domain/types';
 import type { PickedFile, TextFile } from '@/services/types';
 
 import { selectGame, selectGameIds } from '../games/gameSelectors';
@@ -69,23 +69,34 @@ export async function readBackupFile(file: PickedFile, onProgress: ProgressListe
     return { ...header, records: [...recordsById.values()] };
 }
 
-/** A game that cannot be read counts as missing, so that a backup restores it. */
-function selectReadableGame(state: RootState, gameId: string): Game | undefined {
-    return selectGameReadError(state, gameId) ? undefined : selectGame(state, gameId);
+function selectIsGameReadable(state: RootState, gameId: string): boolean {
+    return selectGame(state, gameId) !== undefined && !selectGameReadError(state, gameId);
 }
 
-function selectNewerRecords(state: RootState, records: GameRecord[]): GameRecord[] {
-    return records.filter(({ game }) => isNewer(game, selectReadableGame(state, game.id)));
+function selectRecordsToImport(state: RootState, records: GameRecord[]): GameRecord[] {
+    return records.filter(({ game }) => {
+        const storedGame = selectGame(state, game.id);
+        const readError = selectGameReadError(state, game.id);
+        if (!storedGame || readError === 'corrupt') return true;
+        // After any other error the stored copy may be readable later, so an older copy must not replace it.
+        return readError ? !isNewer(storedGame, game) : isNewer(game, storedGame);
+    });
 }
 
-export function previewImport(backup: Backup): AppThunk<ImportPreview> {
-    return (_dispatch, getState) => {
+export function previewImport(backup: Backup, onProgress: ProgressListener): AppThunk<Promise<ImportPreview>> {
+    return async (dispatch, getState) => {
+        // A launch reads only the summaries, so only this read finds the damaged games that the backup can restore.
+        const storedRecords = backup.records.filter(({ game }) => selectGame(getState(), game.id));
+        await processInBatches(storedRecords, onProgress, async (batch) => {
+            await Promise.all(batch.map(({ game }) => dispatch(readGameRecord(game.id))));
+        });
+
         const state = getState();
         const pitchersById = selectPitchersById(state);
         const radarEntries = selectRadarEntries(state);
-        const records = selectNewerRecords(state, backup.records);
+        const records = selectRecordsToImport(state, backup.records);
         const pitchers = backup.pitchers.filter((pitcher) => isNewer(pitcher, pitchersById[pitcher.id]));
-        const updatedGameCount = records.filter(({ game }) => selectReadableGame(state, game.id)).length;
+        const updatedGameCount = records.filter(({ game }) => selectIsGameReadable(state, game.id)).length;
         const updatedPitcherCount = pitchers.filter((pitcher) => pitchersById[pitcher.id]).length;
         return {
             newGameCount: records.length - updatedGameCount,
@@ -97,6 +108,7 @@ export function previewImport(backup: Backup): AppThunk<ImportPreview> {
     };
 }
 
+/** Call `previewImport` first, which detects the unreadable games. */
 export function importBackup(backup: Backup, onProgress: ProgressListener): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         async function saveChanges(): Promise<void> {
@@ -109,7 +121,7 @@ export function importBackup(backup: Backup, onProgress: ProgressListener): AppT
         dispatch(radarSessionImported(backup.radar));
         await saveChanges();
         await processInBatches(backup.records, onProgress, async (batch) => {
-            const records = selectNewerRecords(getState(), batch);
+            const records = selectRecordsToImport(getState(), batch);
             dispatch(gamesImported(records));
             await saveChanges();
             dispatch(finalRecordsEvicted(records));

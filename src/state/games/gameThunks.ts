@@ -6,13 +6,14 @@ import type { GameRecord, GameSetup, SpeedMeasurement } from '@/domain/types';
 
 import { noticeShown } from '../notice/noticeSlice';
 import { GAME_DOCUMENT, getGameKey } from '../persistence/documents';
-import { gameReadFailed } from '../persistence/storageStatusSlice';
+import { gameReadFailed, gameReadRecovered, selectGameReadError } from '../persistence/storageStatusSlice';
 import { distanceUsed } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../store';
 import { getTimestamp } from '../timestamp';
-import { selectGameRecord } from './gameSelectors';
+import { selectGame, selectGameRecord } from './gameSelectors';
 import {
     endOfferDeclined,
+    gameDeleted,
     gameEnded,
     gameLoaded,
     gameOptionsChanged,
@@ -97,7 +98,10 @@ export function readGameRecord(gameId: string): AppThunk<Promise<GameRecord | nu
         const loadedRecord = selectGameRecord(getState(), gameId);
         if (loadedRecord) return loadedRecord;
         const { data: record, error } = await documentStore.readDocument(getGameKey(gameId), GAME_DOCUMENT);
+        // The game may have been deleted during the read.
+        if (!selectGame(getState(), gameId)) return null;
         if (!record) dispatch(gameReadFailed({ gameId, error: error ?? 'readFailed' }));
+        else if (selectGameReadError(getState(), gameId)) dispatch(gameReadRecovered(gameId));
         return record;
     };
 }
@@ -106,5 +110,13 @@ export function loadGame(gameId: string): AppThunk<Promise<void>> {
     return async (dispatch) => {
         const record = await dispatch(readGameRecord(gameId));
         if (record) dispatch(gameLoaded(record));
+    };
+}
+
+export function deleteUnreadableGame(gameId: string): AppThunk {
+    return (dispatch, _getState, { documentStore, writeQueue }) => {
+        // The autosave detects a deletion from the state, which holds nothing of an unreadable live game.
+        writeQueue.enqueue(getGameKey(gameId), () => documentStore.removeDocument(getGameKey(gameId)));
+        dispatch(gameDeleted(gameId));
     };
 }

@@ -3,6 +3,7 @@ import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/
 import { applyCorrection, type Correction } from '@/domain/corrections';
 import { createGameRecord, finalizeGame, reopenGame } from '@/domain/gameLifecycle';
 import { applyPlay, type InputMetadata, type Play } from '@/domain/plays';
+import { getNextUpdatedAt, isNewer } from '@/domain/storage/merge';
 import { summarizeGame, type GameSummary } from '@/domain/summary';
 import type { GameRecord, GameSetup, IsoDateTime } from '@/domain/types';
 import { revertLastChange } from '@/domain/undo';
@@ -21,6 +22,14 @@ interface GameEvent {
 
 const initialState: GamesState = { records: {}, summaries: {} };
 
+function setRecord(state: Draft<GamesState>, record: GameRecord): void {
+    const { id: gameId, status } = record.game;
+    state.records[gameId] = record;
+    if (status === 'final') state.summaries[gameId] = summarizeGame(record);
+    // Checked on the plain state, so that a play creates no draft of the summaries.
+    else if (original(state)?.summaries[gameId]) delete state.summaries[gameId];
+}
+
 /** Replaces a record with the result of `update`, and keeps its `updatedAt` and its summary current. */
 function updateRecord(state: Draft<GamesState>, { gameId, at }: GameEvent, update: (record: GameRecord) => GameRecord): void {
     // The domain functions get the plain record: reading it through the draft would create a proxy for each pitch.
@@ -28,11 +37,7 @@ function updateRecord(state: Draft<GamesState>, { gameId, at }: GameEvent, updat
     if (!record) return;
     const result = update(record);
     if (result === record) return;
-
-    const updatedRecord = { ...result, game: { ...result.game, updatedAt: at } };
-    state.records[gameId] = updatedRecord;
-    if (updatedRecord.game.status === 'final') state.summaries[gameId] = summarizeGame(updatedRecord);
-    else if (record.game.status === 'final') delete state.summaries[gameId];
+    setRecord(state, { ...result, game: { ...result.game, updatedAt: getNextUpdatedAt(record.game.updatedAt, at) } });
 }
 
 const gamesSlice = createSlice({
@@ -69,14 +74,14 @@ const gamesSlice = createSlice({
         },
         gameLoaded(state, { payload: record }: PayloadAction<GameRecord>) {
             // While it was read, the game may have been deleted, or loaded by another screen and changed.
-            if (state.summaries[record.game.id]) state.records[record.game.id] ??= record;
+            const summary = original(state)?.summaries[record.game.id];
+            if (!summary || state.records[record.game.id]) return;
+            // A record is newer than its summary when its copy was unreadable at launch.
+            if (isNewer(record.game, summary.game)) setRecord(state, record);
+            else state.records[record.game.id] = record;
         },
         gamesImported(state, { payload: records }: PayloadAction<GameRecord[]>) {
-            for (const record of records) {
-                state.records[record.game.id] = record;
-                if (record.game.status === 'final') state.summaries[record.game.id] = summarizeGame(record);
-                else delete state.summaries[record.game.id];
-            }
+            for (const record of records) setRecord(state, record);
         },
         /** Frees the memory of saved records. One that has changed since it was saved stays. */
         finalRecordsEvicted(state, { payload: records }: PayloadAction<GameRecord[]>) {

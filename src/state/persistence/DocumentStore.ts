@@ -53,6 +53,10 @@ export class DocumentStore {
         return [...new Set([...this.storedKeys].map((key) => key.replace(RECOVERY_KEY_PREFIX, '')))];
     }
 
+    hasRecoveryCopy(key: string): boolean {
+        return this.storedKeys.has(RECOVERY_KEY_PREFIX + key);
+    }
+
     /** Returns one result for each of `keys`, in order. Never rejects. */
     async readDocuments<Data>(keys: string[], type: DocumentType<Data>): Promise<ReadResult<Data>[]> {
         const textsByKey = await this.readTexts(keys.flatMap((key) => this.listStoredCopies(key)));

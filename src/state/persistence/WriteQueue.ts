@@ -13,6 +13,8 @@ export class WriteQueue {
     }
 
     enqueue(key: string, task: WriteTask): void {
+        // Moves `key` to the end, so that a game is written after the pitcher who was just added to it.
+        this.tasksByKey.delete(key);
         this.tasksByKey.set(key, task);
     }
 

@@ -1,3 +1,5 @@
+import { trimUndoSnapshots } from '@/domain/storage/undoBudget';
+
 import type { GamesState } from '../games/gamesSlice';
 import type { AppStore, AppThunk, RootState } from '../store';
 import { getGameKey, getSummaryKey, SLICE_KEYS } from './documents';
@@ -25,7 +27,7 @@ export function flushWrites(): AppThunk<Promise<boolean>> {
  */
 async function saveGame(documentStore: DocumentStore, gameId: string, { records, summaries }: GamesState): Promise<void> {
     await documentStore.removeDocument(getSummaryKey(gameId));
-    if (records[gameId]) await documentStore.writeDocument(getGameKey(gameId), records[gameId]);
+    if (records[gameId]) await documentStore.writeDocument(getGameKey(gameId), trimUndoSnapshots(records[gameId]));
     else await documentStore.removeDocument(getGameKey(gameId));
     if (summaries[gameId]) await documentStore.writeDocument(getSummaryKey(gameId), summaries[gameId]);
 }

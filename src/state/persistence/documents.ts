@@ -45,3 +45,7 @@ export function getGameKey(gameId: string): string {
 export function getSummaryKey(gameId: string): string {
     return `summary:${gameId}`;
 }
+
+export function extractGameIds(keys: string[]): string[] {
+    return keys.filter((key) => key.startsWith(GAME_KEY_PREFIX)).map((key) => key.slice(GAME_KEY_PREFIX.length));
+}

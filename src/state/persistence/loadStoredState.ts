@@ -6,8 +6,8 @@ import type { RootState } from '../store';
 import type { Persistence } from './autosave';
 import {
     ENTITLEMENT_DOCUMENT,
+    extractGameIds,
     GAME_DOCUMENT,
-    GAME_KEY_PREFIX,
     getGameKey,
     getSummaryKey,
     PITCHERS_DOCUMENT,
@@ -20,16 +20,14 @@ import type { ReadErrorsByKey } from './storageStatusSlice';
 
 /** Reads every summary, plus each game that has none: it is live, or its summary has to be rebuilt. */
 async function loadGames({ documentStore, writeQueue }: Persistence, readErrors: ReadErrorsByKey): Promise<GamesState> {
-    const gameIds = documentStore
-        .listKeys()
-        .filter((key) => key.startsWith(GAME_KEY_PREFIX))
-        .map((key) => key.slice(GAME_KEY_PREFIX.length));
+    const gameIds = extractGameIds(documentStore.listKeys());
     const storedSummaries = await documentStore.readDocuments(gameIds.map(getSummaryKey), SUMMARY_DOCUMENT);
 
     const games: GamesState = { records: {}, summaries: {} };
     for (const [index, gameId] of gameIds.entries()) {
         const storedSummary = storedSummaries[index]?.data;
-        if (storedSummary) {
+        // A summary describes only one of a game's two copies, and the other may have become readable since.
+        if (storedSummary && !documentStore.hasRecoveryCopy(getGameKey(gameId))) {
             games.summaries[gameId] = storedSummary;
             continue;
         }
@@ -55,7 +53,9 @@ export async function loadStoredState(persistence: Persistence): Promise<Partial
 
     async function loadSlice<Data>(key: string, type: DocumentType<Data>): Promise<Data | null> {
         const { data, error } = await persistence.documentStore.readDocument(key, type);
-        if (error) readErrors[key] = error;
+        // A corrupt copy stays corrupt, so it is reported only until a readable copy has replaced it.
+        const isReplaced = error === 'corrupt' && data !== null;
+        if (error && !isReplaced) readErrors[key] = error;
         return data;
     }
 

@@ -1,6 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { gameDeleted, gameLoaded, gamesImported } from '../games/gamesSlice';
+import { entitlementVerified } from '../entitlement/entitlementSlice';
+import { gameDeleted, gamesImported } from '../games/gamesSlice';
+import { rosterImported } from '../pitchers/pitchersSlice';
+import { radarSessionImported } from '../radar/radarSlice';
 import type { RootState } from '../store';
 import { getGameKey } from './documents';
 import type { ReadError } from './DocumentStore';
@@ -14,6 +17,11 @@ interface StorageStatus {
 
 const initialState: StorageStatus = { isSaveFailing: false, readErrors: {} };
 
+/** Any other error stays, because its document still holds data that a later launch may read. */
+function clearCorruptError({ readErrors }: StorageStatus, key: string): void {
+    if (readErrors[key] === 'corrupt') delete readErrors[key];
+}
+
 const storageStatusSlice = createSlice({
     name: 'storageStatus',
     initialState,
@@ -24,11 +32,18 @@ const storageStatusSlice = createSlice({
         gameReadFailed(state, action: PayloadAction<{ gameId: string; error: ReadError }>) {
             state.readErrors[getGameKey(action.payload.gameId)] = action.payload.error;
         },
+        gameReadRecovered(state, { payload: gameId }: PayloadAction<string>) {
+            delete state.readErrors[getGameKey(gameId)];
+        },
     },
     extraReducers: (builder) => {
         builder
-            .addCase(gameLoaded, (state, { payload: record }) => {
-                delete state.readErrors[getGameKey(record.game.id)];
+            .addCase(entitlementVerified, (state) => clearCorruptError(state, 'entitlement'))
+            .addCase(rosterImported, (state, { payload: pitchers }) => {
+                if (pitchers.length > 0) clearCorruptError(state, 'pitchers');
+            })
+            .addCase(radarSessionImported, (state, { payload: entries }) => {
+                if (entries.length > 0) clearCorruptError(state, 'radar');
             })
             .addCase(gameDeleted, (state, { payload: gameId }) => {
                 delete state.readErrors[getGameKey(gameId)];
@@ -39,7 +54,7 @@ const storageStatusSlice = createSlice({
     },
 });
 
-export const { saveStatusChanged, gameReadFailed } = storageStatusSlice.actions;
+export const { saveStatusChanged, gameReadFailed, gameReadRecovered } = storageStatusSlice.actions;
 export const storageStatusReducer = storageStatusSlice.reducer;
 
 export const selectIsSaveFailing = (state: RootState): boolean => state.storageStatus.isSaveFailing;
