@@ -13,6 +13,7 @@ import { palette } from '@/styles/palette';
 
 import { AppNavigator } from './AppNavigator';
 import { RecoveryScreen } from './RecoveryScreen';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 type Launch = { status: 'loading' | 'failed' } | { status: 'ready'; store: AppStore };
 
@@ -36,7 +37,9 @@ export function RootLayout(): ReactElement {
             <StatusBar style="light" />
             {canRender && launch.status === 'ready' && (
                 <Provider store={launch.store}>
-                    <AppNavigator />
+                    <ScreenErrorBoundary isOutsideNavigator>
+                        <AppNavigator />
+                    </ScreenErrorBoundary>
                 </Provider>
             )}
             {canRender && launch.status === 'failed' && (
