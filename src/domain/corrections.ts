@@ -46,10 +46,11 @@ type LogPosition = Pick<Pitch, 'seq' | 'inning' | 'half' | 'batterIndex' | 'at'>
 
 function getEndPosition({ game, state, pitches }: GameRecord, side: Side, now: string): LogPosition {
     const half = getFieldingHalf(side);
-    const isHalfAhead = state.half === 'top' && half === 'bottom';
+    const isCurrentHalfUnplayed = game.status === 'final' && !state.isHalfStarted;
+    const isHalfUnplayed = half === state.half ? isCurrentHalfUnplayed : half === 'bottom';
     return {
         seq: pitches.length,
-        inning: isHalfAhead ? Math.max(1, state.inning - 1) : state.inning,
+        inning: isHalfUnplayed ? Math.max(1, state.inning - 1) : state.inning,
         half,
         batterIndex: state.batterIndex,
         // Rest days are counted from the time of the pitch, which is not the time of the correction.
@@ -79,6 +80,18 @@ function insertPitch(record: GameRecord, { result, pitcherId, position }: PitchI
     return commitCorrection(record, record.state, createInsertEdit(pitch));
 }
 
+/** True when `pitch` is its side's latest and its pitcher is still active. Moving it then also enters the substitution. */
+export function isLatestPitchOfActivePitcher({ state, pitches }: GameRecord, pitch: Pitch): boolean {
+    const isLatest = pitches.findLast(({ half }) => half === pitch.half)?.id === pitch.id;
+    return isLatest && state.activePitcherIds[getFieldingSide(pitch.half)] === pitch.pitcherId;
+}
+
+/** A pitcher who throws for both teams is replaced on both, so that no later pitch is charged to them. */
+function replaceActivePitcher(state: GameState, side: Side, pitcherId: string | null): GameState {
+    const { home, away } = state.activePitcherIds;
+    return assignPitcher(state, home !== null && home === away ? 'both' : side, pitcherId);
+}
+
 function reassignPitches(record: GameRecord, { firstPitchId, lastPitchId, pitcherId }: PitchReassignment): GameRecord {
     const firstPitch = findPitch(record, firstPitchId);
     if (!firstPitch || firstPitch.pitcherId === pitcherId) return record;
@@ -86,13 +99,11 @@ function reassignPitches(record: GameRecord, { firstPitchId, lastPitchId, pitche
     if (!lastPitch) return record;
 
     const { half } = firstPitch;
-    const side = getFieldingSide(half);
-    // When the active pitcher's latest pitches move, the substitution has not been entered yet, so the next pitches follow.
-    const isSubstitutionMissing =
-        record.state.activePitcherIds[side] === firstPitch.pitcherId &&
-        record.pitches.findLast((pitch) => pitch.half === half) === lastPitch;
+    const state = isLatestPitchOfActivePitcher(record, lastPitch)
+        ? replaceActivePitcher(record.state, getFieldingSide(half), pitcherId)
+        : record.state;
     const range = { firstIndex: firstPitch.seq - 1, lastIndex: lastPitch.seq - 1, half };
-    return commitCorrection(record, isSubstitutionMissing ? assignPitcher(record.state, side, pitcherId) : record.state, {
+    return commitCorrection(record, state, {
         patch: { type: 'assign', ...range, pitcherId },
         inversePatch: { type: 'assign', ...range, pitcherId: firstPitch.pitcherId },
     });
@@ -105,7 +116,9 @@ export function applyCorrection(record: GameRecord, correction: Correction, meta
 
     const pitch = findPitch(record, correction.pitchId);
     if (!pitch) return record;
-    if (correction.type === 'clearSpeed') return commitCorrection(record, record.state, createUpdateEdit(pitch, NO_SPEED));
+    if (correction.type === 'clearSpeed') {
+        return pitch.speedKph === null ? record : commitCorrection(record, record.state, createUpdateEdit(pitch, NO_SPEED));
+    }
 
     const state = addOutsWithoutPitch(record.state, getPitchLineKey(pitch), pitch.outCount);
     return commitCorrection(record, state, createRemoveEdit(pitch));

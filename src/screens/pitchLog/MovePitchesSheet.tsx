@@ -2,15 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { Callout } from '@/components/common/Callout';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Section } from '@/components/common/Section';
 import { StepperField } from '@/components/forms/StepperField';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { PitcherPicker } from '@/components/pitchers/PitcherPicker';
-import { getReassignableRun } from '@/domain/corrections';
+import { getReassignableRun, isLatestPitchOfActivePitcher } from '@/domain/corrections';
 import type { FeatureRequest } from '@/domain/freeTier';
 import { formatPitchCount } from '@/domain/labels';
+import { getPitchLineKey } from '@/domain/lineKeys';
 import type { PitchLogRow } from '@/domain/report/reportModel';
+import { getFieldingSide, getTeamName } from '@/domain/sides';
 import { parseInteger } from '@/domain/textInput';
 import type { GameRecord } from '@/domain/types';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
@@ -32,14 +36,25 @@ export function MovePitchesSheet({ record, firstRow, onClose }: MovePitchesSheet
     const range = { min: 1, max: run.length };
     const { control, handleSubmit } = useForm({ defaultValues: { countText: String(run.length) } });
     const pitchCount = parseInteger(useWatch({ control, name: 'countText' }), range) ?? run.length;
+    const lastPitch = run[pitchCount - 1] ?? firstPitch;
+    const isSubstitution = record.game.status === 'live' && isLatestPitchOfActivePitcher(record, lastPitch);
+    const otherSidePitch = record.pitches
+        .slice(firstPitch.seq)
+        .find((pitch) => pitch.half !== firstPitch.half && getPitchLineKey(pitch) === getPitchLineKey(firstPitch));
 
     function createRequest(candidateId: string | null): FeatureRequest {
         return { feature: 'multiplePitchers', record, pitcherId: candidateId, pitchingFor: null };
     }
 
     function movePitches(): void {
-        const lastPitchId = (run[pitchCount - 1] ?? firstPitch).id;
-        dispatch(correctPitchLog(record.game.id, { type: 'reassignPitches', firstPitchId: firstPitch.id, lastPitchId, pitcherId }));
+        dispatch(
+            correctPitchLog(record.game.id, {
+                type: 'reassignPitches',
+                firstPitchId: firstPitch.id,
+                lastPitchId: lastPitch.id,
+                pitcherId,
+            }),
+        );
         onClose();
     }
 
@@ -71,6 +86,16 @@ export function MovePitchesSheet({ record, firstRow, onClose }: MovePitchesSheet
                     isPitcherLocked={(candidateId) => isLocked(createRequest(candidateId))}
                 />
             </Section>
+            {isSubstitution && (
+                <AppText variant="caption" tone="muted">
+                    The next pitches also count for the pitcher you choose.
+                </AppText>
+            )}
+            {otherSidePitch && (
+                <Callout
+                    message={`${lineName} also pitched for ${getTeamName(record.game, getFieldingSide(otherSidePitch.half))} after this. Move those pitches separately.`}
+                />
+            )}
         </BottomSheet>
     );
 }

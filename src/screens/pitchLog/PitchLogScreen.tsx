@@ -11,7 +11,6 @@ import { StatusMessage } from '@/components/common/StatusMessage';
 import { Touchable } from '@/components/common/Touchable';
 import { GameLoader } from '@/components/games/GameLoader';
 import { PitchRow } from '@/components/games/PitchRow';
-import { UndoButton } from '@/components/games/UndoButton';
 import { ContentColumn } from '@/components/layout/ContentColumn';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -23,7 +22,8 @@ import { getSpeedValue } from '@/domain/speedSeries';
 import { describeSpeed } from '@/domain/speedUnits';
 import { groupPitchesByLine } from '@/domain/summary';
 import type { GameRecord } from '@/domain/types';
-import { useAppSelector } from '@/state/hooks';
+import { undoLastAction } from '@/state/games/gameThunks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectPitchersById } from '@/state/pitchers/pitchersSlice';
 import { selectUnit } from '@/state/settings/settingsSlice';
 
@@ -32,6 +32,7 @@ import { PitchActionsSheet } from './PitchActionsSheet';
 
 function PitchLog({ record }: { record: GameRecord }): ReactElement {
     const { game, pitches } = record;
+    const dispatch = useAppDispatch();
     const pitchersById = useAppSelector(selectPitchersById);
     const unit = useAppSelector(selectUnit);
     const [chosenLineKey, setChosenLineKey] = useState<string | null>(null);
@@ -67,6 +68,7 @@ function PitchLog({ record }: { record: GameRecord }): ReactElement {
         );
     }
 
+    // Outside the list, so that each pitcher's total stays in view during a correction.
     const filters = (
         <ContentColumn style={styles.filters}>
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
@@ -84,19 +86,35 @@ function PitchLog({ record }: { record: GameRecord }): ReactElement {
                     />
                 ))}
             </ScrollView>
+        </ContentColumn>
+    );
+    const instructions = (
+        <ContentColumn style={styles.instructions}>
             <AppText variant="caption" tone="muted">
                 Newest first. Tap a pitch to correct it: pitch totals follow, and the score and count stay.
             </AppText>
         </ContentColumn>
     );
+    // This screen shows no score, so undoing a run or an out here would go unnoticed.
+    const canUndo = record.state.lastAction === 'correctLog' && record.undoSnapshots.length > 0;
     const footer = (
         <ButtonRow>
-            {game.status === 'live' && <UndoButton record={record} />}
+            {game.status === 'live' && (
+                <ActionButton
+                    label="Undo"
+                    icon="undo-variant"
+                    variant="secondary"
+                    flex={1}
+                    isDisabled={!canUndo}
+                    onPress={() => dispatch(undoLastAction(game.id))}
+                />
+            )}
             <ActionButton label="Add a missed pitch" flex={1.8} onPress={() => setIsAdding(true)} />
         </ButtonRow>
     );
     return (
         <ScreenFrame header={<StackHeader title="Pitch log" />} footer={footer}>
+            {pitches.length > 0 && filters}
             {pitches.length === 0 ? (
                 <StatusMessage
                     icon="format-list-numbered"
@@ -108,7 +126,7 @@ function PitchLog({ record }: { record: GameRecord }): ReactElement {
                     data={rows}
                     keyExtractor={({ pitch }) => pitch.id}
                     renderItem={renderRow}
-                    ListHeaderComponent={filters}
+                    ListHeaderComponent={instructions}
                     maintainVisibleContentPosition={{ disabled: true }}
                 />
             )}
@@ -123,7 +141,8 @@ export function PitchLogScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    filters: { gap: 12, paddingVertical: 12 },
+    filters: { paddingVertical: 8 },
+    instructions: { paddingBottom: 12 },
     chips: { gap: 8 },
     row: { paddingVertical: 4 },
 });
