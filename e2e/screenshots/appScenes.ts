@@ -1,4 +1,4 @@
-import { addGame, createLiveGame, FREE_SEASON, LONG_FINAL, SEASON, TRYOUT, type Scene } from './sceneData';
+import { addGame, createLiveGame, createVelocityHistory, FREE_SEASON, LONG_FINAL, SEASON, TRYOUT, type Scene } from './sceneData';
 
 const REPORT_URL = '/report/sample-game-0';
 const PITCHER_URL = '/pitcher/sample-pitcher-0';
@@ -25,6 +25,14 @@ function createLoadBackupStep(content: string): Step {
     return async (app) => {
         const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tapControls('Load a backup')]);
         await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+    };
+}
+
+function createVelocityScene(outingCount: number, pitchesPerOuting: number): Scene {
+    return {
+        url: '/pitcher/sample-pitcher-4',
+        data: createVelocityHistory(outingCount, pitchesPerOuting),
+        steps: [createScrollStep(/^Velocity/)],
     };
 }
 
@@ -63,6 +71,10 @@ export const APP_SCENES: Record<string, Scene> = {
     'pitchers-discard': { url: '/pitchers', steps: ['Add pitcher', '11–12', 'Close'] },
     pitcher: { url: PITCHER_URL, data: SEASON },
     'pitcher-velocity': { url: PITCHER_URL, data: SEASON, steps: [createScrollStep(/^Velocity/)] },
+    'velocity-0-points': createVelocityScene(0, 0),
+    'velocity-1-point': createVelocityScene(1, 1),
+    'velocity-100-points': createVelocityScene(5, 20),
+    'velocity-5000-points': createVelocityScene(100, 50),
     'pitcher-career': { url: PITCHER_URL, data: SEASON, steps: [createScrollStep('Career')] },
     'pitcher-locked': { url: PITCHER_URL, data: FREE_SEASON, steps: [createScrollStep(/^Velocity/)] },
     'pitcher-empty': { url: '/pitcher/sample-pitcher-4', data: { ...SEASON, games: [] } },

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { subDays } from 'date-fns/subDays';
+
 import { finalizeGame } from '@/domain/gameLifecycle';
-import { measureTimedSpeed } from '@/domain/radar';
+import type { Play } from '@/domain/plays';
+import { measureTimedSpeed, parseManualSpeed } from '@/domain/radar';
 import type { GameRecord, GameSetup, RadarEntry } from '@/domain/types';
 import { applyPlays, applyScript, buildLiveGame, buildPitcher } from '@test/builders';
 
@@ -68,6 +71,28 @@ export const TRYOUT = createSampleGame(1, NOW, randomUUID, {
     relieverIds: pitchers.slice(2).map(({ id }) => id),
     pitchesPerPitcher: 15,
 });
+
+/** Bullpens of the sample pitcher without arm care, with a speed on every pitch. Every third bullpen has typed speeds. */
+export function createVelocityHistory(outingCount: number, pitchesPerOuting: number): StoredData {
+    const games = Array.from({ length: outingCount }, (_outing, outingIndex) => {
+        const startedAt = subDays(STARTED_AT, 1 + outingIndex * 4).toISOString();
+        const isManual = outingIndex % 3 === 1;
+        const plays = Array.from({ length: pitchesPerOuting }, (_pitch, pitchIndex): Play[] => {
+            const noise = Math.sin(pitchIndex ** 2 + outingIndex) + Math.sin(pitchIndex * 7.3);
+            const speedKph = 76 + 11 * 0.93 ** outingIndex + noise * (isManual ? 1.5 : 4);
+            const { measurement } = isManual
+                ? parseManualSpeed(speedKph.toFixed(1), 'kph')
+                : measureTimedSpeed(YOUTH_DISTANCE_M, (YOUTH_DISTANCE_M * 3600) / speedKph, 'kph');
+            return [
+                { type: 'saveSpeed', measurement: measurement! },
+                { type: 'pitch', input: pitchIndex % 3 === 2 ? 'ball' : 'strike' },
+            ];
+        });
+        const record = buildLiveGame('', { kind: 'bullpen', startingPitcherId: 'sample-pitcher-4', startedAt });
+        return finalizeGame(applyPlays(record, plays.flat()), startedAt);
+    });
+    return { ...SEASON, games };
+}
 
 export const RADAR_SESSION: RadarEntry[] = [601, 588, 579, 612, 569, 595, 604, 590].map((elapsedMs, index) => ({
     ...measureTimedSpeed(YOUTH_DISTANCE_M, elapsedMs, 'mph').measurement!,

@@ -1,12 +1,14 @@
 import { computeSpeedStatistics, concatSpeedSeries, type SpeedStatistics } from './speedSeries';
 import type { GameSummary, PitchingLine } from './summary';
 import { addTotals, EMPTY_TOTALS, type PitchTotals } from './totals';
-import type { Game, GameKind } from './types';
+import type { Game, GameKind, IsoDateTime } from './types';
 
 /** One pitcher's line in one game or bullpen. */
 export interface Appearance {
     game: Game;
     line: PitchingLine;
+    /** The time of the pitcher's first pitch. A reliever's is later than that of a warm-up started during the game. */
+    startedAt: IsoDateTime;
 }
 
 export interface CareerTotals extends PitchTotals {
@@ -27,12 +29,19 @@ function sumAppearances(appearances: Appearance[]): CareerTotals {
 
 function findAppearance({ game, lines }: GameSummary, pitcherId: string): Appearance | null {
     const line = lines.find((candidate) => candidate.pitcherId === pitcherId);
-    return line ? { game, line } : null;
+    return line ? { game, line, startedAt: line.outings[0]?.startedAt ?? game.startedAt } : null;
 }
 
-/** `summaries` must be sorted newest first. */
+/** `appearances` must be sorted newest first. Returns null when they have no speed. */
+export function summarizeSpeeds(appearances: Appearance[]): SpeedStatistics | null {
+    return computeSpeedStatistics(concatSpeedSeries(appearances.map(({ line }) => line.speeds).reverse()));
+}
+
 export function buildCareer(pitcherId: string, summaries: GameSummary[]): Career {
-    const appearances = summaries.map((summary) => findAppearance(summary, pitcherId)).filter((appearance) => appearance !== null);
+    const appearances = summaries
+        .map((summary) => findAppearance(summary, pitcherId))
+        .filter((appearance) => appearance !== null)
+        .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
     return {
         appearances,
         totals: {
@@ -40,6 +49,6 @@ export function buildCareer(pitcherId: string, summaries: GameSummary[]): Career
             game: sumAppearances(appearances.filter(({ game }) => game.kind === 'game')),
             bullpen: sumAppearances(appearances.filter(({ game }) => game.kind === 'bullpen')),
         },
-        speed: computeSpeedStatistics(concatSpeedSeries(appearances.map(({ line }) => line.speeds).reverse())),
+        speed: summarizeSpeeds(appearances),
     };
 }

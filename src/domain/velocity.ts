@@ -1,4 +1,5 @@
 import type { Appearance } from './career';
+import type { NumberRange } from './limits';
 import { addLocalDays, getDayStart } from './localDates';
 import { computeSpeedStatistics, type SpeedValue } from './speedSeries';
 import type { IsoDateTime, LocalDate } from './types';
@@ -28,7 +29,7 @@ const RANGE_DAYS = { month: 30, year: 365 };
 export function filterByRange(appearances: Appearance[], range: VelocityRange, today: LocalDate): Appearance[] {
     if (range === 'all') return appearances;
     const rangeStart = getDayStart(addLocalDays(today, 1 - RANGE_DAYS[range]));
-    return appearances.filter(({ game }) => game.startedAt >= rangeStart);
+    return appearances.filter(({ startedAt }) => startedAt >= rangeStart);
 }
 
 /**
@@ -55,12 +56,19 @@ export function paginateSpeeds(appearances: Appearance[]): VelocityPage[] {
     return pages;
 }
 
+/** Returns the lowest and highest speed of `appearances`, which must have at least one. */
+export function getSpeedRangeKph(appearances: Appearance[]): NumberRange {
+    const speedsKph = appearances.flatMap(({ line }) => line.speeds.speedsKph);
+    // A career can have more speeds than a call accepts as spread arguments.
+    return { min: speedsKph.reduce((a, b) => Math.min(a, b)), max: speedsKph.reduce((a, b) => Math.max(a, b)) };
+}
+
 export function listPageSpeeds(page: VelocityPage): OutingSpeeds[] {
-    return page.map(({ appearance: { game, line }, startIndex, endIndex }) => {
+    return page.map(({ appearance: { line, startedAt }, startIndex, endIndex }) => {
         const manualIndexes = new Set(line.speeds.manualIndexes);
         const speeds = line.speeds.speedsKph.map((speedKph, index) => ({ speedKph, isEstimate: !manualIndexes.has(index) }));
         return {
-            startedAt: game.startedAt,
+            startedAt,
             speeds: speeds.slice(startIndex, endIndex),
             medianKph: computeSpeedStatistics(line.speeds)?.median.speedKph ?? 0,
         };

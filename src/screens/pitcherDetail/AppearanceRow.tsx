@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,15 +12,14 @@ import { ContentColumn } from '@/components/layout/ContentColumn';
 import { getGamePath } from '@/components/layout/navigation';
 import type { Appearance } from '@/domain/career';
 import { formatGameTitle, formatPitchCount, formatStrikePercent } from '@/domain/labels';
-import { formatLocalDate, getLocalDate } from '@/domain/localDates';
 
 interface AppearanceRowProps {
     appearance: Appearance;
 }
 
-export function AppearanceRow({ appearance: { game, line } }: AppearanceRowProps): ReactElement {
+export function AppearanceRow({ appearance: { game, line, startedAt } }: AppearanceRowProps): ReactElement {
     const title = formatGameTitle(game);
-    const date = game.status === 'live' ? 'In progress' : formatLocalDate(getLocalDate(game.startedAt), 'EEE, MMM d, yyyy');
+    const date = game.status === 'live' ? 'In progress' : format(startedAt, 'MMM d, yyyy, h:mm a');
     const description = `${date} · ${formatStrikePercent(line.totals)} strikes`;
     return (
         <ContentColumn style={styles.row}>

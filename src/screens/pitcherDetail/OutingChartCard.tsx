@@ -12,10 +12,12 @@ interface OutingChartCardProps {
 }
 
 const BAR_COUNT = 5;
+/** Keeps a short outing from drawing a full-height bar. */
+const MIN_AXIS_PITCH_COUNT = 30;
 
 export function OutingChartCard({ appearances }: OutingChartCardProps): ReactElement {
-    const bars = appearances.slice(0, BAR_COUNT).map(({ game, line }) => ({
-        label: `${formatLocalDate(getLocalDate(game.startedAt), 'MMM d')}\n${game.kind}`,
+    const bars = appearances.slice(0, BAR_COUNT).map(({ game, line, startedAt }) => ({
+        label: `${formatLocalDate(getLocalDate(startedAt), 'MMM d')}\n${game.kind}`,
         count: line.totals.pitchCount,
     }));
     return (
@@ -23,7 +25,7 @@ export function OutingChartCard({ appearances }: OutingChartCardProps): ReactEle
             <AppText role="heading" variant="heading">
                 Pitches per outing
             </AppText>
-            <CountBars bars={bars.reverse()} />
+            <CountBars bars={bars.reverse()} minAxisCount={MIN_AXIS_PITCH_COUNT} />
         </Card>
     );
 }

@@ -1,17 +1,20 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { ChipGroup, ChoiceChip } from '@/components/common/ChoiceChip';
 import { Fill, Row } from '@/components/common/Row';
+import { createOptions } from '@/components/common/SegmentedControl';
 import { StatTiles } from '@/components/stats/StatTiles';
-import type { Career } from '@/domain/career';
+import { summarizeSpeeds, type Career } from '@/domain/career';
 import type { FeatureRequest } from '@/domain/freeTier';
 import { ESTIMATE_FOOTNOTE } from '@/domain/report/reportModel';
 import { formatSpeed } from '@/domain/speedUnits';
 import type { LocalDate } from '@/domain/types';
+import { filterByRange, type VelocityRange } from '@/domain/velocity';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useAppSelector } from '@/state/hooks';
 import { selectUnit } from '@/state/settings/settingsSlice';
@@ -26,11 +29,16 @@ interface VelocityCardProps {
 }
 
 const REQUEST: FeatureRequest = { feature: 'velocityHistory' };
+const RANGE_OPTIONS = createOptions<VelocityRange>({ month: '30 days', year: 'Year', all: 'All' });
 
-export function VelocityCard({ career: { speed, appearances }, today }: VelocityCardProps): ReactElement {
+export function VelocityCard({ career, today }: VelocityCardProps): ReactElement {
     const colors = useColors();
     const unit = useAppSelector(selectUnit);
     const { isLocked, requestFeature } = usePremiumGate();
+    const [chosenRange, setChosenRange] = useState<VelocityRange>('all');
+    const range = isLocked(REQUEST) ? 'all' : chosenRange;
+    const appearances = useMemo(() => filterByRange(career.appearances, range, today), [career, range, today]);
+    const speed = useMemo(() => summarizeSpeeds(appearances), [appearances]);
     const stats = [
         { label: 'Typical', value: formatSpeed(speed?.median, unit) },
         { label: speed?.max.isEstimate ? 'Max, tap-timed' : 'Max', value: formatSpeed(speed?.max, unit) },
@@ -41,12 +49,21 @@ export function VelocityCard({ career: { speed, appearances }, today }: Velocity
             <AppText role="heading" variant="heading">
                 Velocity, {unit}
             </AppText>
+            {career.speed && !isLocked(REQUEST) && (
+                <ChipGroup>
+                    {RANGE_OPTIONS.map(({ value, label }) => (
+                        <ChoiceChip key={value} label={label} isSelected={value === range} onPress={() => setChosenRange(value)} />
+                    ))}
+                </ChipGroup>
+            )}
             {speed ? (
                 <StatTiles stats={stats} valueSize={28} />
             ) : (
-                <AppText tone="muted">No speeds yet. Time a pitch in a game or a bullpen.</AppText>
+                <AppText tone="muted">
+                    {career.speed ? 'No speeds in this range.' : 'No speeds yet. Time a pitch in a game or a bullpen.'}
+                </AppText>
             )}
-            {speed && !isLocked(REQUEST) && <VelocityHistory appearances={appearances} today={today} unit={unit} />}
+            {speed && !isLocked(REQUEST) && <VelocityHistory key={range} appearances={appearances} unit={unit} />}
             {isLocked(REQUEST) && (
                 <View style={[styles.locked, { backgroundColor: colors.background }]}>
                     <Row>

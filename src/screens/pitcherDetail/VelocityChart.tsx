@@ -5,7 +5,7 @@ import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
 import { formatPitchCount, formatQuantity } from '@/domain/labels';
-import { clampToRange } from '@/domain/limits';
+import { clampToRange, type NumberRange } from '@/domain/limits';
 import { formatLocalDate, getLocalDate } from '@/domain/localDates';
 import { convertFromKph } from '@/domain/speedUnits';
 import type { SpeedUnit } from '@/domain/types';
@@ -19,6 +19,8 @@ import { computeAxis, interpolateMedians } from './chartGeometry';
 
 interface VelocityChartProps {
     page: VelocityPage;
+    /** Of all pages, so that they share one axis and can be compared. */
+    speedRangeKph: NumberRange;
     unit: SpeedUnit;
 }
 
@@ -27,7 +29,7 @@ const AXIS_WIDTH = 32;
 const EDGE_SPACING = 8;
 const POINT_RADIUS_RANGE = { min: 1.5, max: 4 };
 
-export const VelocityChart = memo(function VelocityChart({ page, unit }: VelocityChartProps): ReactElement {
+export const VelocityChart = memo(function VelocityChart({ page, speedRangeKph, unit }: VelocityChartProps): ReactElement {
     const colors = useColors();
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
     const outings = listPageSpeeds(page);
@@ -39,17 +41,20 @@ export const VelocityChart = memo(function VelocityChart({ page, unit }: Velocit
         dataPointShape: isEstimate ? 'circular' : 'rectangular',
     })) satisfies lineDataItem[];
     const medians = interpolateMedians(outings).map((speedKph) => ({ value: convertFromKph(speedKph, unit) }));
-    const axis = computeAxis([...points, ...medians].map(({ value }) => value));
+    const axis = computeAxis(convertFromKph(speedRangeKph.min, unit), convertFromKph(speedRangeKph.max, unit));
     const plotWidth = size.width - AXIS_WIDTH;
     const spacing = (plotWidth - 2 * EDGE_SPACING) / speeds.length;
     const labelledSpeeds = [speeds[0], speeds[Math.floor(speeds.length / 2)], speeds.at(-1)].filter((speed) => speed !== undefined);
     const dateLabels = new Set(labelledSpeeds.map(({ startedAt }) => formatLocalDate(getLocalDate(startedAt), 'MMM d ’yy')));
 
     const legend = [
-        { label: 'Tap-timed estimate', mark: [styles.dot, { backgroundColor: palette.slate500 }] },
-        { label: 'Typed', mark: [styles.square, { backgroundColor: colors.text }] },
-        { label: 'Outing median', mark: [styles.line, { backgroundColor: colors.chartLine }] },
-    ];
+        speeds.some(({ isEstimate }) => isEstimate) && {
+            label: 'Tap-timed estimate',
+            mark: [styles.dot, { backgroundColor: palette.slate500 }],
+        },
+        speeds.some(({ isEstimate }) => !isEstimate) && { label: 'Typed', mark: [styles.square, { backgroundColor: colors.text }] },
+        speeds.length > 1 && { label: 'Outing median', mark: [styles.line, { backgroundColor: colors.chartLine }] },
+    ].filter((entry) => entry !== false);
     return (
         <View
             accessible

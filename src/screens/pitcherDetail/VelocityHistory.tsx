@@ -1,43 +1,29 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
-import { ChipGroup, ChoiceChip } from '@/components/common/ChoiceChip';
 import { IconAction } from '@/components/common/IconAction';
 import { Fill, Row } from '@/components/common/Row';
-import { createOptions } from '@/components/common/SegmentedControl';
 import type { Appearance } from '@/domain/career';
-import type { LocalDate, SpeedUnit } from '@/domain/types';
-import { filterByRange, paginateSpeeds, type VelocityRange } from '@/domain/velocity';
+import type { SpeedUnit } from '@/domain/types';
+import { getSpeedRangeKph, paginateSpeeds } from '@/domain/velocity';
 
 import { VelocityChart } from './VelocityChart';
 
 interface VelocityHistoryProps {
+    /** Newest first, with at least one speed. */
     appearances: Appearance[];
-    today: LocalDate;
     unit: SpeedUnit;
 }
 
-const RANGE_OPTIONS = createOptions<VelocityRange>({ month: '30 days', year: 'Year', all: 'All' });
-
-export function VelocityHistory({ appearances, today, unit }: VelocityHistoryProps): ReactElement {
-    const [view, setView] = useState<{ range: VelocityRange; pageIndex: number }>({ range: 'all', pageIndex: 0 });
-    const { range } = view;
-    const pages = useMemo(() => paginateSpeeds(filterByRange(appearances, range, today)), [appearances, range, today]);
-    const pageIndex = Math.min(view.pageIndex, pages.length - 1);
+export function VelocityHistory({ appearances, unit }: VelocityHistoryProps): ReactElement {
+    const [chosenPageIndex, setChosenPageIndex] = useState(0);
+    const pages = useMemo(() => paginateSpeeds(appearances), [appearances]);
+    const speedRangeKph = useMemo(() => getSpeedRangeKph(appearances), [appearances]);
+    const pageIndex = Math.min(chosenPageIndex, pages.length - 1);
     const page = pages[pageIndex];
     return (
         <>
-            <ChipGroup>
-                {RANGE_OPTIONS.map(({ value, label }) => (
-                    <ChoiceChip
-                        key={value}
-                        label={label}
-                        isSelected={value === range}
-                        onPress={() => setView({ range: value, pageIndex: 0 })}
-                    />
-                ))}
-            </ChipGroup>
-            {page ? <VelocityChart page={page} unit={unit} /> : <AppText tone="muted">No speeds in this range.</AppText>}
+            {page && <VelocityChart page={page} speedRangeKph={speedRangeKph} unit={unit} />}
             {pages.length > 1 && (
                 <Row>
                     <IconAction
@@ -45,7 +31,7 @@ export function VelocityHistory({ appearances, today, unit }: VelocityHistoryPro
                         label="Older outings"
                         isFilled
                         isDisabled={pageIndex === pages.length - 1}
-                        onPress={() => setView({ range, pageIndex: pageIndex + 1 })}
+                        onPress={() => setChosenPageIndex(pageIndex + 1)}
                     />
                     <Fill>
                         <AppText variant="caption" tone="muted" isCentered>
@@ -57,7 +43,7 @@ export function VelocityHistory({ appearances, today, unit }: VelocityHistoryPro
                         label="Newer outings"
                         isFilled
                         isDisabled={pageIndex === 0}
-                        onPress={() => setView({ range, pageIndex: pageIndex - 1 })}
+                        onPress={() => setChosenPageIndex(pageIndex - 1)}
                     />
                 </Row>
             )}

@@ -9,9 +9,9 @@ export interface Axis {
 const AXIS_STEPS = [1, 2, 5, 10, 20, 50];
 const MAX_SECTION_COUNT = 5;
 
-/** Returns an axis of round values with a margin on both sides of `values`. */
-export function computeAxis(values: number[]): Axis {
-    const [lowest, highest] = [Math.min(...values) - 1, Math.max(...values) + 1];
+/** Returns an axis of round values with a margin below `minValue` and above `maxValue`. */
+export function computeAxis(minValue: number, maxValue: number): Axis {
+    const [lowest, highest] = [minValue - 1, maxValue + 1];
 
     function createAxis(step: number): Axis {
         const min = Math.floor(lowest / step) * step;
