@@ -13,6 +13,8 @@ const IOS_TYPE_IDENTIFIERS: Record<TextFile['mimeType'], string> = {
 
 // iOS ignores the margins of the CSS `@page` rule.
 const IOS_PAGE_MARGINS = { top: 28, right: 28, bottom: 28, left: 28 };
+// Without an explicit `textZoom`, Android's WebView scales the PDF's text by the sender's system font size.
+const ANDROID_TEXT_ZOOM_PERCENT = 100;
 
 export const deviceSharing: Sharing = {
     async shareTextFile({ fileName, mimeType, content }) {
@@ -22,7 +24,7 @@ export const deviceSharing: Sharing = {
         await shareAsync(file.uri, { mimeType, UTI: IOS_TYPE_IDENTIFIERS[mimeType] });
     },
     async sharePdf({ fileName, html }) {
-        const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
+        const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS, textZoom: ANDROID_TEXT_ZOOM_PERCENT });
         const file = new File(Paths.cache, fileName);
         await new File(uri).move(file, { overwrite: true });
         await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { AppText } from '../common/AppText';
 import { Fill, Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
+import { formatSpokenText } from './spokenText';
 
 interface StatTableProps {
     title: string;
@@ -36,7 +37,10 @@ export function StatTable({ title, headings, rows, columnWidth }: StatTableProps
                 <Row
                     key={rowIndex}
                     accessible
-                    aria-label={`${label}: ${values.map((value, index) => `${headings[index]} ${value}`).join(', ')}`}
+                    aria-label={formatSpokenText(
+                        `${label}: ${values.map((value, index) => `${headings[index]} ${value}`).join(', ')}`,
+                    )}
+                    accessibilityHint={description}
                     style={styles.row}
                 >
                     <Fill>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { formatSpokenText } from './spokenText';
 
 export interface Stat {
     label: string;
@@ -21,7 +22,7 @@ interface StatTilesProps extends TileStyle {
 
 const StatTile = memo(function StatTile({ label, value, valueSize, color }: Stat & TileStyle): ReactElement {
     return (
-        <View accessible aria-label={`${label}: ${String(value).replace('~', 'about ')}`} style={styles.tile}>
+        <View accessible aria-label={formatSpokenText(`${label}: ${value}`)} style={styles.tile}>
             <AppText variant="numeral" size={valueSize} color={color} numberOfLines={1}>
                 {value}
             </AppText>

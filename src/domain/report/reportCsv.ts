@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { unparse } from 'papaparse';
 
 import { formatPitchingFor, PITCH_RESULT_LABELS } from '../labels';
+import { getPitchLineKey } from '../lineKeys';
 import { getActionLabel } from '../scoreboardLabels';
 import { getFieldingSide } from '../sides';
 import { formatSpeedDigits } from '../speedUnits';
@@ -22,12 +23,15 @@ export function formatReportCsv({ game, log, unit }: GameReport): string {
         'Half',
         'Team',
         'Pitcher',
+        'Pitcher order',
         'Pitcher total',
         'Result',
         'Outcome',
         `Speed (${unit})`,
         'Speed source',
     ];
+    // The order of appearance tells apart pitchers who share a name, as deleted ones do.
+    const lineKeys = [...new Set(log.map(({ pitch }) => getPitchLineKey(pitch)))];
     const data = log.map(({ pitch, lineName, linePitchNumber }) => [
         pitch.seq,
         format(pitch.at, 'yyyy-MM-dd HH:mm:ss'),
@@ -35,6 +39,7 @@ export function formatReportCsv({ game, log, unit }: GameReport): string {
         isGame ? pitch.half : '',
         isGame ? formatPitchingFor(game, getFieldingSide(pitch.half)) : '',
         lineName,
+        lineKeys.indexOf(getPitchLineKey(pitch)) + 1,
         linePitchNumber,
         PITCH_RESULT_LABELS[pitch.result],
         pitch.outcome ? getActionLabel(pitch.outcome) : '',

@@ -3,13 +3,13 @@ import { format } from 'date-fns/format';
 import { getGameRest, type GameRest } from '../armCare/eligibility';
 import { formatDistance } from '../distance';
 import { describePitchers } from '../gameCardText';
-import { formatGameTitle, formatPercent, formatPitchingFor, getLineName, SPORT_LABELS, type PitchersById } from '../labels';
+import { formatGameTitle, formatPitchingFor, formatStrikePercent, getLineName, SPORT_LABELS, type PitchersById } from '../labels';
 import { getPitchLineKey } from '../lineKeys';
 import { buildLineScore, type LineScore } from '../lineScore';
 import { formatGameStatus } from '../scoreboardLabels';
 import { computeSpeedStatistics, type SpeedStatistics } from '../speedSeries';
 import { groupPitchesByLine, summarizeGame, type GameSummary, type PitchingLine } from '../summary';
-import { countPitchesByInning, type InningPitchCount } from '../totals';
+import { computeTotals, countPitchesByInning, type InningPitchCount } from '../totals';
 import type { Game, GameRecord, Pitch, PitchingFor, SpeedUnit } from '../types';
 
 export interface ReportLine extends PitchingLine {
@@ -43,7 +43,7 @@ export interface GameReport {
     status: string;
     /** Null for a bullpen. */
     lineScore: LineScore | null;
-    /** The user's own team comes first. A bullpen has one section. */
+    /** The user's own team comes first. A bullpen has one section, sorted by median speed, fastest first. */
     sections: ReportSection[];
     log: PitchLogRow[];
     hasEstimates: boolean;
@@ -57,6 +57,7 @@ export interface ReportContext {
 }
 
 export const ESTIMATE_FOOTNOTE = 'Speeds marked ~ are tap-timed estimates.';
+export const STRIKE_PERCENT_FOOTNOTE = 'Strike % counts strikes, fouls and balls in play.';
 
 export function buildPitchLog({ game, pitches }: GameRecord, pitchersById: PitchersById): PitchLogRow[] {
     const pitchCountsByLine = new Map<string, number>();
@@ -68,9 +69,18 @@ export function buildPitchLog({ game, pitches }: GameRecord, pitchersById: Pitch
     });
 }
 
-function formatFirstPitchStrikePercent(linePitches: Pitch[], gamePitches: Pitch[]): string {
-    const firstPitches = linePitches.filter((pitch) => gamePitches[pitch.seq - 2]?.batterIndex !== pitch.batterIndex);
-    return formatPercent(firstPitches.filter((pitch) => pitch.result !== 'ball').length, firstPitches.length);
+/** A missed pitch can be appended for the batting team with the current `batterIndex`, so `half` is part of the key. */
+function listFirstPitches(pitches: Pitch[]): Pitch[] {
+    const firstPitchesByBatter = new Map<string, Pitch>();
+    for (const pitch of pitches) {
+        const batterKey = `${pitch.half}:${pitch.batterIndex}`;
+        if (!firstPitchesByBatter.has(batterKey)) firstPitchesByBatter.set(batterKey, pitch);
+    }
+    return [...firstPitchesByBatter.values()];
+}
+
+function compareFastestFirst(a: ReportLine, b: ReportLine): number {
+    return (b.speed?.median.speedKph ?? 0) - (a.speed?.median.speedKph ?? 0);
 }
 
 function groupIntoSections(game: Game, lines: ReportLine[]): ReportSection[] {
@@ -92,6 +102,7 @@ export function buildGameReport(record: GameRecord, { pitchersById, otherSummari
     const { game, state, pitches } = record;
     const summary = summarizeGame(record);
     const pitchesByLine = groupPitchesByLine(pitches);
+    const firstPitchesByLine = groupPitchesByLine(listFirstPitches(pitches));
     const lines = summary.lines.map((line): ReportLine => {
         const linePitches = pitchesByLine.get(line.key) ?? [];
         const pitcher = pitchersById[line.key];
@@ -100,7 +111,7 @@ export function buildGameReport(record: GameRecord, { pitchersById, otherSummari
             name: getLineName(line.key, game, pitchersById),
             speed: computeSpeedStatistics(line.speeds),
             pitchesByInning: countPitchesByInning(linePitches),
-            firstPitchStrikePercent: formatFirstPitchStrikePercent(linePitches, pitches),
+            firstPitchStrikePercent: formatStrikePercent(computeTotals(firstPitchesByLine.get(line.key) ?? [])),
             rest: pitcher ? getGameRest(pitcher, summary, otherSummaries) : null,
         };
     });
@@ -112,7 +123,7 @@ export function buildGameReport(record: GameRecord, { pitchersById, otherSummari
         subtitle: `${startTime}. ${SPORT_LABELS[game.sport]}, ${formatDistance(game.distanceM, unit)}.`,
         status: formatGameStatus(game, summary.inningsPlayed),
         lineScore: game.kind === 'game' ? buildLineScore(game, state) : null,
-        sections: groupIntoSections(game, lines),
+        sections: groupIntoSections(game, game.kind === 'bullpen' ? lines.sort(compareFastestFirst) : lines),
         log: buildPitchLog(record, pitchersById),
         hasEstimates: pitches.some((pitch) => pitch.speedSource === 'timed'),
     };

@@ -2,27 +2,22 @@ import { format } from 'date-fns/format';
 
 import { describeGameRest } from '../armCare/restLabels';
 import { formatDistance } from '../distance';
-import {
-    formatInningsPitched,
-    formatOrdinal,
-    formatPitchCount,
-    formatQuantity,
-    formatStrikePercent,
-    listResultCounts,
-} from '../labels';
+import { formatInningsPitched, formatOrdinal, formatPitchCount, formatQuantity, formatStrikePercent } from '../labels';
 import type { LineScore } from '../lineScore';
 import { describeScore } from '../scoreboardLabels';
 import { getTeamName, getTeamRuns, SIDES } from '../sides';
 import { buildSpeedSeries, computeSpeedStatistics, getSpeedValue, type SpeedStatistics } from '../speedSeries';
 import { formatSpeed } from '../speedUnits';
 import type { Game, RadarEntry, Side, SpeedUnit } from '../types';
-import { ESTIMATE_FOOTNOTE, type GameReport, type ReportLine } from './reportModel';
+import { ESTIMATE_FOOTNOTE, STRIKE_PERCENT_FOOTNOTE, type GameReport, type ReportLine } from './reportModel';
 
-// Nothing here aligns in columns, because messaging apps use proportional fonts.
+// Lines are short and nothing aligns in columns, because messaging apps use narrow bubbles and proportional fonts.
 
 type OptionalText = string | false | null | undefined;
 
 const SIGNATURE = 'Sent from Moundside';
+/** A longer row would wrap between innings in a message bubble, so its runs go on a line of their own. */
+const MAX_LINE_SCORE_ROW_LENGTH = 28;
 
 function joinLines(lines: OptionalText[]): string {
     return lines.filter(Boolean).join('\n');
@@ -35,27 +30,32 @@ function joinParagraphs(paragraphs: OptionalText[]): string {
 /** Formats as "Otters: 0 1 0 | 1 0 1 = 3", in groups of three innings as box scores do. */
 function formatLineScoreRow(game: Game, lineScore: LineScore, side: Side): string {
     const cells = lineScore.innings.map((inning, index) => `${index > 0 && index % 3 === 0 ? '| ' : ''}${inning[side] ?? '-'}`);
-    return `${getTeamName(game, side)}: ${cells.join(' ')} = ${getTeamRuns(lineScore, side)}`;
+    const rowLength = Math.max(game.awayName.length, game.homeName.length) + 2 * cells.length;
+    const separator = rowLength > MAX_LINE_SCORE_ROW_LENGTH ? '\n' : ' ';
+    return `${getTeamName(game, side)}:${separator}${cells.join(' ')} = ${getTeamRuns(lineScore, side)}`;
 }
 
 function formatSpeedStatistics({ median, average, max, speedCount }: SpeedStatistics, unit: SpeedUnit): string {
-    const values = `typical ${formatSpeed(median, unit)}, average ${formatSpeed(average, unit)}, max ${formatSpeed(max, unit)}`;
-    return `Speed: ${values} ${unit} (${formatQuantity(speedCount, 'reading')})`;
+    return joinLines([
+        `Typical ${formatSpeed(median, unit)} ${unit} (${formatQuantity(speedCount, 'reading')})`,
+        `Max ${formatSpeed(max, unit)}, average ${formatSpeed(average, unit)}`,
+    ]);
 }
 
 function formatPitchingLine(line: ReportLine, { game, unit }: GameReport): string {
     const { totals } = line;
     const isGame = game.kind === 'game';
-    const counts = listResultCounts(totals, game.kind).map(({ label }) => label);
     const inningCounts = line.pitchesByInning.map(({ inning, pitchCount }) => `${pitchCount} (${formatOrdinal(inning)})`);
     return joinLines([
         `${line.name}: ${formatPitchCount(totals.pitchCount)}`,
-        counts.join(', '),
-        `${formatStrikePercent(totals)} strikes${isGame ? `, ${line.firstPitchStrikePercent} first-pitch strikes` : ''}`,
-        isGame && `${formatInningsPitched(totals.outCount)} IP, ${totals.strikeoutCount} K, ${totals.walkCount} BB`,
-        isGame && inningCounts.length > 0 && `Pitches by inning: ${inningCounts.join(', ')}`,
-        line.speed && formatSpeedStatistics(line.speed, unit),
         line.rest && describeGameRest(line.rest),
+        isGame && `${formatInningsPitched(totals.outCount)} IP, ${totals.strikeoutCount} K, ${totals.walkCount} BB`,
+        `${formatQuantity(totals.strikeCount, 'strike')}, ${formatQuantity(totals.ballCount, 'ball')}`,
+        isGame && `${formatQuantity(totals.foulCount, 'foul')}, ${totals.inPlayCount} in play`,
+        totals.pitchCount > 0 && `${formatStrikePercent(totals)} strikes`,
+        isGame && totals.pitchCount > 0 && `First-pitch strikes: ${line.firstPitchStrikePercent}`,
+        isGame && totals.pitchCount > 0 && `Pitches by inning: ${inningCounts.join(', ')}`,
+        line.speed && formatSpeedStatistics(line.speed, unit),
     ]);
 }
 
@@ -69,7 +69,11 @@ export function formatReportText(report: GameReport): string {
             ...lines.map((line) => formatPitchingLine(line, report)),
         ]),
         report.log.length === 0 && 'No pitches were counted.',
-        joinLines([report.hasEstimates && ESTIMATE_FOOTNOTE, SIGNATURE]),
+        joinLines([
+            lineScore && report.log.length > 0 && STRIKE_PERCENT_FOOTNOTE,
+            report.hasEstimates && ESTIMATE_FOOTNOTE,
+            SIGNATURE,
+        ]),
     ]);
 }
 

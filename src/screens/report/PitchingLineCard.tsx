@@ -10,7 +10,7 @@ import { PitchQuantity } from '@/components/stats/Quantity';
 import { ResultBar } from '@/components/stats/ResultBar';
 import { StatTiles, type Stat } from '@/components/stats/StatTiles';
 import { formatEligibility } from '@/domain/armCare/restLabels';
-import { formatInningsPitched, formatOrdinal, formatStrikePercent } from '@/domain/labels';
+import { formatInningsPitched, formatOrdinal, formatPitchCount, formatStrikePercent } from '@/domain/labels';
 import type { ReportLine } from '@/domain/report/reportModel';
 import { formatSpeed } from '@/domain/speedUnits';
 import type { GameKind, SpeedUnit } from '@/domain/types';
@@ -29,6 +29,34 @@ function listSpeedStats({ speed }: ReportLine, unit: SpeedUnit): Stat[] {
     ];
 }
 
+function InningCounts({ pitchesByInning }: Pick<ReportLine, 'pitchesByInning'>): ReactElement {
+    return (
+        <>
+            <ListDivider />
+            <AppText variant="label" tone="muted">
+                Pitches by inning
+            </AppText>
+            <View style={styles.innings}>
+                {pitchesByInning.map(({ inning, pitchCount }) => (
+                    <View
+                        key={inning}
+                        accessible
+                        aria-label={`${formatOrdinal(inning)} inning: ${formatPitchCount(pitchCount)}`}
+                        style={styles.inning}
+                    >
+                        <AppText variant="numeral" size={20}>
+                            {pitchCount}
+                        </AppText>
+                        <AppText variant="caption" size={12} tone="muted">
+                            {formatOrdinal(inning)}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+        </>
+    );
+}
+
 function GameStats({ line, unit }: Omit<PitchingLineCardProps, 'kind'>): ReactElement {
     const { totals } = line;
     const stats = [
@@ -42,17 +70,7 @@ function GameStats({ line, unit }: Omit<PitchingLineCardProps, 'kind'>): ReactEl
         <>
             <StatTiles stats={stats} />
             {line.speed && <StatTiles stats={listSpeedStats(line, unit)} />}
-            <ListDivider />
-            <View style={styles.innings}>
-                <AppText variant="label" tone="muted">
-                    By inning
-                </AppText>
-                {line.pitchesByInning.map(({ inning, pitchCount }) => (
-                    <AppText key={inning} variant="caption" tone="muted">
-                        {formatOrdinal(inning)} <AppText variant="strong">{pitchCount}</AppText>
-                    </AppText>
-                ))}
-            </View>
+            {totals.pitchCount > 0 && <InningCounts pitchesByInning={line.pitchesByInning} />}
         </>
     );
 }
@@ -90,5 +108,6 @@ export function PitchingLineCard({ line, kind, unit }: PitchingLineCardProps): R
 const styles = StyleSheet.create({
     identity: { alignItems: 'flex-start', gap: 2 },
     count: { alignItems: 'flex-end' },
-    innings: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+    innings: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+    inning: { minWidth: 32, alignItems: 'center' },
 });

@@ -13,7 +13,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { formatPitchCount, formatStartTime } from '@/domain/labels';
-import { buildGameReport, ESTIMATE_FOOTNOTE } from '@/domain/report/reportModel';
+import { buildGameReport, ESTIMATE_FOOTNOTE, STRIKE_PERCENT_FOOTNOTE } from '@/domain/report/reportModel';
 import { summarizeGame } from '@/domain/summary';
 import type { GameRecord } from '@/domain/types';
 import { useGameSummaries } from '@/hooks/useGameSummaries';
@@ -79,7 +79,7 @@ function Report({ record }: { record: GameRecord }): ReactElement {
                     <PitchLogLink gameId={game.id} value={formatPitchCount(report.log.length)} />
                 </RowGroup>
                 <AppText variant="caption" tone="muted">
-                    {report.subtitle} {report.hasEstimates && ESTIMATE_FOOTNOTE}
+                    {report.subtitle} {game.kind === 'game' && STRIKE_PERCENT_FOOTNOTE} {report.hasEstimates && ESTIMATE_FOOTNOTE}
                 </AppText>
             </ScrollContent>
             {overlay === 'menu' && <ReportMenuSheet game={game} onShare={shareAs} onClose={() => setOverlay(null)} />}

@@ -13,13 +13,11 @@ interface TryoutTableProps {
 }
 
 export function TryoutTable({ lines, unit }: TryoutTableProps): ReactElement {
-    const rows = [...lines]
-        .sort((a, b) => (b.speed?.median.speedKph ?? 0) - (a.speed?.median.speedKph ?? 0))
-        .map(({ name, totals, speed }) => ({
-            label: name,
-            description: formatPitchCount(totals.pitchCount),
-            values: [formatStrikePercent(totals), formatSpeed(speed?.median, unit), formatSpeed(speed?.max, unit)],
-        }));
+    const rows = lines.map(({ name, totals, speed }) => ({
+        label: name,
+        description: formatPitchCount(totals.pitchCount),
+        values: [formatStrikePercent(totals), formatSpeed(speed?.median, unit), formatSpeed(speed?.max, unit)],
+    }));
     return (
         <Section title="Side by side">
             <StatTable title="Pitcher" headings={['Strike\n%', `Typical\n${unit}`, `Max\n${unit}`]} rows={rows} columnWidth={56} />
