@@ -16,16 +16,20 @@ export const MAX_OUTING_GAP_MS = 6 * 60 * 60 * 1000;
 /** Splits one pitcher's `pitches` of a game wherever more than `MAX_OUTING_GAP_MS` passes between two of them. */
 export function splitIntoOutings(pitches: Pitch[]): Outing[] {
     const outings: Outing[] = [];
+    let halfInnings = new Set<string>();
     pitches.forEach((pitch, index) => {
+        const halfInning = `${pitch.half} ${pitch.inning}`;
         const outing = outings.at(-1);
         const previous = pitches[index - 1];
         if (!outing || !previous || Date.parse(pitch.at) - Date.parse(previous.at) > MAX_OUTING_GAP_MS) {
             outings.push({ startedAt: pitch.at, pitchCount: 1, lastBatterPitchNumber: 1, inningCount: 1 });
+            halfInnings = new Set([halfInning]);
             return;
         }
         outing.pitchCount += 1;
         if (pitch.batterIndex !== previous.batterIndex) outing.lastBatterPitchNumber = outing.pitchCount;
-        if (pitch.inning !== previous.inning || pitch.half !== previous.half) outing.inningCount += 1;
+        // A score edit can return the game to a half-inning that is already counted.
+        outing.inningCount = halfInnings.add(halfInning).size;
     });
     return outings;
 }

@@ -1,4 +1,5 @@
 import { getRestStatus, type RestStatus } from './armCare/eligibility';
+import { formatLoad } from './armCare/restLabels';
 import { listRecentOutings, sumPitchCounts } from './armCare/workload';
 import { describePastDate, getLocalDate } from './localDates';
 import type { GameSummary } from './summary';
@@ -24,19 +25,23 @@ function groupGamesByPitcher(summaries: GameSummary[]): Map<string, GameSummary[
 }
 
 function describeLastGameDay(pitcher: Pitcher, games: GameSummary[], today: LocalDate): string {
-    const lastGameOutings = games[0]?.lines.find((line) => line.pitcherId === pitcher.id)?.outings ?? [];
-    const dates = [
-        ...lastGameOutings.map(({ startedAt }) => getLocalDate(startedAt)),
-        ...pitcher.externalOutings.map(({ date }) => date),
-    ];
+    // The newest game need not hold the last outing: a line can have outs but no pitch, and an older game can be resumed.
+    const lastStartTime = games
+        .flatMap(({ lines }) => lines.find((line) => line.pitcherId === pitcher.id)?.outings.at(-1)?.startedAt ?? [])
+        .sort()
+        .at(-1);
+    const dates = pitcher.externalOutings.map(({ date }) => date);
+    if (lastStartTime !== undefined) dates.push(getLocalDate(lastStartTime));
     const lastDate = dates.sort().at(-1);
     if (lastDate === undefined) return 'no games yet';
 
-    const pitchCount = sumPitchCounts(listRecentOutings(pitcher, games, lastDate).filter(({ date }) => date === lastDate));
-    return `${pitchCount} ${describePastDate(lastDate, today)}`;
+    const outings = listRecentOutings(pitcher, games, lastDate).filter(({ date }) => date === lastDate);
+    const pitchCount = sumPitchCounts(outings);
+    const inningCount = outings.reduce((sum, outing) => sum + outing.inningCount, 0);
+    // The pitch count of an external softball outing is optional.
+    return `${pitchCount > 0 ? pitchCount : formatLoad(inningCount, 'innings')} ${describePastDate(lastDate, today)}`;
 }
 
-/** `summaries` must be sorted newest first. */
 export function buildRosterEntries(pitchers: Pitcher[], summaries: GameSummary[], today: LocalDate): RosterEntry[] {
     const gamesByPitcher = groupGamesByPitcher(summaries);
     return pitchers.map((pitcher) => {

@@ -22,7 +22,7 @@ export interface RestStatus {
 
 /** What a Report says about one pitcher's rest. */
 export interface GameRest {
-    /** Null when no rest is needed. */
+    /** Null when the pitcher needs no rest and may also pitch again that day. */
     eligibleDate: LocalDate | null;
     /** The pitches of this game that rest is charged by, or null when that is all of them. */
     chargedPitchCount: number | null;
@@ -50,15 +50,20 @@ function findLastEndingPeriod(rule: RestRule, outings: DatedOuting[]): RestPerio
     );
 }
 
+/** Returns the rest period, from an outing before `date`, that has not ended by `date`. */
+export function findUnfinishedRest(rule: RestRule, outings: DatedOuting[], date: LocalDate): RestPeriod | null {
+    const earlierOutings = outings.filter((outing) => outing.date < date);
+    const period = findLastEndingPeriod(rule, earlierOutings);
+    return period && period.eligibleDate > date ? period : null;
+}
+
 export function computeRestStatus(rule: RestRule, outings: DatedOuting[], today: LocalDate): RestStatus {
     const period = findLastEndingPeriod(rule, outings);
-    const earlierPeriod = findLastEndingPeriod(
-        rule,
-        outings.filter((outing) => outing.date < today),
-    );
-    const isOver = (candidate: RestPeriod | null): boolean => !candidate || candidate.eligibleDate <= today;
-    const canPitchAgainToday = rule.allowsRepeatOutings && period?.restDays === 0 && isOver(earlierPeriod);
-    return { rule, isReady: isOver(period) || canPitchAgainToday, period };
+    if (!period || period.eligibleDate <= today) return { rule, isReady: true, period };
+    // Where a second game is allowed, the rest for today's load starts tomorrow.
+    const canPitchAgainToday =
+        rule.allowsRepeatOutings && period.thrownCount < rule.dailyMax && !findUnfinishedRest(rule, outings, today);
+    return { rule, isReady: canPitchAgainToday, period };
 }
 
 /** Returns null when `pitcher` has no age group. */
@@ -90,9 +95,10 @@ export function getGameRest(pitcher: Pitcher, summary: GameSummary, otherSummari
 
     const date = getLocalDate(outing.startedAt);
     const period = findLastEndingPeriod(rule, listRecentOutings(pitcher, [summary, ...otherSummaries], date));
+    const isUnrestricted = rule.allowsRepeatOutings && period?.eligibleDate === addLocalDays(date, 1);
     const unchargedCount = rule.canFinishBatter ? outing.pitchCount - outing.lastBatterPitchNumber : 0;
     return {
-        eligibleDate: period && period.eligibleDate > addLocalDays(date, 1) ? period.eligibleDate : null,
+        eligibleDate: period && !isUnrestricted ? period.eligibleDate : null,
         chargedPitchCount: unchargedCount > 0 ? line.totals.pitchCount - unchargedCount : null,
     };
 }
@@ -104,10 +110,15 @@ export function isRestDependentOnGame(
     otherSummaries: GameSummary[],
     today: LocalDate,
 ): boolean {
-    const rest = getGameRest(pitcher, summary, otherSummaries);
-    if (!rest) return false;
+    const rule = getRestRuleForSport(pitcher, summary.game.sport);
+    if (!rule || summary.game.kind === 'bullpen') return false;
+
     // An outing that needs no rest still counts toward today's max and toward three consecutive days.
-    const yesterday = addLocalDays(today, -1);
-    const outings = listRecentOutings({ ...pitcher, externalOutings: [] }, [summary], today);
-    return (rest.eligibleDate !== null && rest.eligibleDate > today) || outings.some((outing) => outing.date >= yesterday);
+    const firstCountedDate = rule.allowsRepeatOutings ? today : addLocalDays(today, -1);
+    const gameOutings = listRecentOutings({ ...pitcher, externalOutings: [] }, [summary], today);
+    if (gameOutings.some((outing) => outing.date >= firstCountedDate)) return true;
+
+    const otherOutings = listRecentOutings(pitcher, otherSummaries, today);
+    const restWithGame = findUnfinishedRest(rule, [...gameOutings, ...otherOutings], today);
+    return restWithGame?.eligibleDate !== findUnfinishedRest(rule, otherOutings, today)?.eligibleDate;
 }

@@ -1,6 +1,8 @@
 import { formatQuantity } from '../labels';
+import { addLocalDays, formatLocalDate } from '../localDates';
 import { getLimitLevel, type LimitLevel } from '../pitchLimit';
 import type { GameRecord } from '../types';
+import { findUnfinishedRest } from './eligibility';
 import type { OutingProgress } from './outingProgress';
 import { formatLoad, formatRestDays } from './restLabels';
 import { getRestDays, type RestRule } from './rules';
@@ -14,6 +16,8 @@ export interface OutingGuidance {
     thresholdPitchNumbers: number[];
     /** Always normal when the rule counts pitches. */
     inningLimitLevel: LimitLevel;
+    /** The rest that the day's load needs if the pitcher stops now. */
+    restDays: number;
     advice: string;
 }
 
@@ -34,29 +38,26 @@ function getInningGuidance(rule: RestRule, { state }: GameRecord, progress: Outi
         dailyPitchLimit: null,
         thresholdPitchNumbers: [],
         inningLimitLevel: isLastAllowedInning ? 'warning' : getLimitLevel(inningCount, rule.dailyMax),
+        restDays,
         advice: `${inningCount} of ${formatLoad(rule.dailyMax, 'innings')} today · ${restAdvice}`,
     };
 }
 
-/** `otherOutings` are the pitcher's recent outings outside `record`. */
-export function getOutingGuidance(
+function getPitchGuidance(
     rule: RestRule,
     record: GameRecord,
     progress: OutingProgress,
-    otherOutings: DatedOuting[],
+    earlierCount: number,
+    isConsecutiveDay: boolean,
 ): OutingGuidance {
-    const { date, currentOuting, earlierOutings, lastPitch } = progress;
-    const loads = computeDailyLoads(rule, [...otherOutings, ...earlierOutings]);
-    const earlierCount = loads.find((load) => load.date === date)?.thrownCount ?? 0;
-    if (rule.unit === 'innings') return getInningGuidance(rule, record, progress, earlierCount);
-
+    const { currentOuting, earlierOutings, lastPitch } = progress;
     const earlierGameCount = sumPitchCounts(earlierOutings);
     const convertToPitchNumber = (dailyCount: number): number => earlierGameCount + dailyCount - earlierCount;
     const thrownCount = earlierCount + (currentOuting?.pitchCount ?? 0);
     const chargedCount = rule.canFinishBatter && currentOuting ? earlierCount + currentOuting.lastBatterPitchNumber : thrownCount;
     const isFinishingBatter = rule.canFinishBatter && currentOuting !== null && lastPitch?.batterIndex === record.state.batterIndex;
     // After two consecutive days, even the lowest tier needs a day off.
-    const restDays = Math.max(getRestDays(rule, chargedCount), hasLoadOnPreviousDay(loads, date) ? 1 : 0);
+    const restDays = Math.max(getRestDays(rule, chargedCount), isConsecutiveDay ? 1 : 0);
     const thresholds = rule.restThresholds.filter((threshold) => threshold < rule.dailyMax);
 
     function getAdvice(): string {
@@ -74,6 +75,29 @@ export function getOutingGuidance(
         dailyPitchLimit: Math.max(0, convertToPitchNumber(rule.dailyMax)),
         thresholdPitchNumbers: thresholds.map(convertToPitchNumber).filter((pitchNumber) => pitchNumber > 0),
         inningLimitLevel: 'normal',
+        restDays,
         advice: getAdvice(),
     };
+}
+
+/** `otherOutings` are the pitcher's recent outings outside `record`. */
+export function getOutingGuidance(
+    rule: RestRule,
+    record: GameRecord,
+    progress: OutingProgress,
+    otherOutings: DatedOuting[],
+): OutingGuidance {
+    const { date, earlierOutings } = progress;
+    const outings = [...otherOutings, ...earlierOutings];
+    const loads = computeDailyLoads(rule, outings);
+    const earlierCount = loads.find((load) => load.date === date)?.thrownCount ?? 0;
+    const guidance =
+        rule.unit === 'innings'
+            ? getInningGuidance(rule, record, progress, earlierCount)
+            : getPitchGuidance(rule, record, progress, earlierCount, hasLoadOnPreviousDay(loads, date));
+
+    // The advice must not promise a shorter rest than an earlier outing already requires.
+    const unfinishedRest = findUnfinishedRest(rule, outings, date);
+    if (!unfinishedRest || unfinishedRest.eligibleDate < addLocalDays(date, guidance.restDays + 1)) return guidance;
+    return { ...guidance, advice: `should rest until ${formatLocalDate(unfinishedRest.eligibleDate, 'EEE')}` };
 }

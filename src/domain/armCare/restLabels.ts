@@ -44,8 +44,13 @@ function describeRestCause(rule: RestRule, period: RestPeriod, today: LocalDate)
 
 /** Says why the pitcher is ready or resting, and until when. */
 export function explainRestStatus({ rule, isReady, period }: RestStatus, today: LocalDate): string {
-    if (!period) return 'No games in the last 7 days. Can pitch today.';
-    return `${describeRestCause(rule, period, today)} Can pitch ${isReady ? 'today' : formatLocalDate(period.eligibleDate)}.`;
+    if (!period) return `No ${rule.sport} games in the last 7 days. Can pitch today.`;
+    const cause = describeRestCause(rule, period, today);
+    const eligibleDay = formatLocalDate(period.eligibleDate);
+    if (!isReady) return `${cause} Can pitch ${eligibleDay}.`;
+    if (period.date !== today) return `${cause} Can pitch today.`;
+    const nextDay = period.restDays > 0 ? `, then not until ${eligibleDay}` : '';
+    return `${cause} Can pitch ${rule.dailyMax - period.thrownCount} more today${nextDay}.`;
 }
 
 /** Formats as "Can pitch Thu, May 13" or "No rest needed". */
