@@ -33,7 +33,7 @@ export function measureTimedSpeed(distanceM: number, intervalMs: number, unit: S
 }
 
 export function parseManualSpeed(text: string, unit: SpeedUnit): MeasurementResult {
-    const speed = parseDecimal(text.toLowerCase().replace(unit, ''));
+    const speed = parseDecimal(text.trim().replace(new RegExp(`${unit}$`, 'i'), ''));
     if (speed === null || !isInRange(speed, MANUAL_SPEED_RANGE)) {
         return { measurement: null, error: `Enter a speed from ${MANUAL_SPEED_RANGE.min} to ${MANUAL_SPEED_RANGE.max} ${unit}.` };
     }

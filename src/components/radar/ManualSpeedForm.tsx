@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -17,7 +17,15 @@ interface ManualSpeedFormProps {
 
 export function ManualSpeedForm({ onSave, onDiscard }: ManualSpeedFormProps): ReactElement {
     const unit = useAppSelector(selectUnit);
-    const { control, handleSubmit, reset } = useForm({ defaultValues: { speedText: '' }, reValidateMode: 'onSubmit' });
+    const { control, handleSubmit, reset, trigger, getFieldState } = useForm({
+        defaultValues: { speedText: '' },
+        reValidateMode: 'onSubmit',
+    });
+
+    // The error message names `unit`.
+    useEffect(() => {
+        if (getFieldState('speedText').invalid) trigger('speedText');
+    }, [unit, getFieldState, trigger]);
 
     const saveSpeed = handleSubmit(({ speedText }) => {
         const { measurement } = parseManualSpeed(speedText, unit);

@@ -40,7 +40,7 @@ export function RadarControls({
         <View style={styles.controls}>
             <SegmentedControl label="Radar mode" options={MODE_OPTIONS} value={mode} onChange={setMode} />
             {mode === 'manual' ? (
-                <ManualSpeedForm onSave={saveMeasurement} />
+                <ManualSpeedForm onSave={saveMeasurement} onDiscard={() => onMeasure(null)} />
             ) : (
                 <>
                     <TimingPad

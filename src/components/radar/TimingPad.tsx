@@ -44,6 +44,14 @@ export function TimingPad({ distanceM, result, onMeasure, style }: TimingPadProp
     const flash = useSharedValue(0);
     const flashStyle = useAnimatedStyle(() => ({ opacity: flash.get() }));
 
+    // `result` also changes without a tap: a speed is typed, or a new distance takes it over the maximum.
+    const [previousResult, setPreviousResult] = useState(result);
+    if (result !== previousResult) {
+        setPreviousResult(result);
+        if (result) setError(null);
+        else if (previousResult?.elapsedMs) setError(error ?? measureTimedSpeed(distanceM, previousResult.elapsedMs, unit).error);
+    }
+
     function confirmTap(pattern: 'tap' | 'success' | 'warning'): void {
         flash.set(withSequence(withTiming(0.35, { duration: 30 }), withTiming(0, { duration: 200 })));
         dispatch(playHaptic(pattern));
@@ -85,7 +93,7 @@ export function TimingPad({ distanceM, result, onMeasure, style }: TimingPadProp
             style={[styles.pad, { borderColor: accent, backgroundColor: isTiming ? palette.amber : palette.navyPanel }, style]}
             {...responderProps}
         >
-            <Animated.View style={[StyleSheet.absoluteFill, styles.flash, flashStyle]} />
+            <Animated.View testID="timing-pad-flash" style={[StyleSheet.absoluteFill, styles.flash, flashStyle]} />
             {isRoomy && <AppIcon name={icon} size={32} color={isTiming ? foreground : accent} />}
             <AppText variant="title" size={isRoomy ? 30 : 24} color={foreground} isCentered>
                 {title}

@@ -15,6 +15,7 @@ interface TapTimer {
 }
 
 interface ActiveTouch {
+    identifier: string;
     pageX: number;
     pageY: number;
     /** Null for the first tap of a pair. */
@@ -52,10 +53,10 @@ export function useTapTimer({ onStart, onFinish }: TapTimerListeners): TapTimer 
         setIsTiming(false);
     }
 
-    function handleGrant({ nativeEvent: { timestamp, pageX, pageY } }: GestureResponderEvent): void {
+    function handleGrant({ nativeEvent: { identifier, timestamp, pageX, pageY } }: GestureResponderEvent): void {
         const start = startRef.current;
         const isSecondTap = start !== null && (!start.isTimedOut || timestamp - start.timestamp <= ELAPSED_MS_RANGE.max);
-        touchRef.current = { pageX, pageY, intervalMs: isSecondTap ? timestamp - start.timestamp : null };
+        touchRef.current = { identifier, pageX, pageY, intervalMs: isSecondTap ? timestamp - start.timestamp : null };
         if (!isSecondTap) startTiming(timestamp);
     }
 
@@ -64,9 +65,10 @@ export function useTapTimer({ onStart, onFinish }: TapTimerListeners): TapTimer 
         touchRef.current = null;
     }
 
-    function handleMove({ nativeEvent: { pageX, pageY, touches } }: GestureResponderEvent): void {
+    function handleMove({ nativeEvent: { identifier, pageX, pageY } }: GestureResponderEvent): void {
         const touch = touchRef.current;
-        if (touch && touches.length === 1 && Math.hypot(pageX - touch.pageX, pageY - touch.pageY) > MAX_TAP_MOVEMENT) cancelTouch();
+        if (!touch || touch.identifier !== identifier) return;
+        if (Math.hypot(pageX - touch.pageX, pageY - touch.pageY) > MAX_TAP_MOVEMENT) cancelTouch();
     }
 
     function handleRelease(): void {
