@@ -13,7 +13,7 @@ export interface LineScore extends Score {
 
 type LineScoreSource = Pick<GameState, 'inning' | 'half' | 'isHalfStarted' | 'runsByInning' | 'homeRuns' | 'awayRuns'>;
 
-function getHalfIndex(inning: number, half: Half): number {
+export function getHalfIndex(inning: number, half: Half): number {
     return inning * 2 + (half === 'top' ? 0 : 1);
 }
 

@@ -1,11 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { IsoDateTime, LocalDate } from './types';
 
 export function getLocalDate(instant: IsoDateTime | Date): LocalDate {
-    return format(instant, 'yyyy-MM-dd');
+    return formatISO(instant, { representation: 'date' });
 }
 
 /** Adds calendar days, which last 23 or 25 hours across a daylight-saving change. */

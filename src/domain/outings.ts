@@ -1,3 +1,4 @@
+import { getHalfIndex } from './lineScore';
 import type { IsoDateTime, Pitch } from './types';
 
 /** One pitcher's work in one game, without the pitches after a suspension. */
@@ -13,15 +14,23 @@ export interface Outing {
 
 export const MAX_OUTING_GAP_MS = 6 * 60 * 60 * 1000;
 
+const DATE_AND_HOUR_LENGTH = 'yyyy-MM-ddTHH'.length;
+
+function isSuspendedBetween(previous: Pitch, pitch: Pitch): boolean {
+    // This runs for every pitch on every tap, and most pitches are in the hour of the one before, which needs no parsing.
+    if (pitch.at.startsWith(previous.at.slice(0, DATE_AND_HOUR_LENGTH))) return false;
+    return Date.parse(pitch.at) - Date.parse(previous.at) > MAX_OUTING_GAP_MS;
+}
+
 /** Splits one pitcher's `pitches` of a game wherever more than `MAX_OUTING_GAP_MS` passes between two of them. */
 export function splitIntoOutings(pitches: Pitch[]): Outing[] {
     const outings: Outing[] = [];
-    let halfInnings = new Set<string>();
+    let halfInnings = new Set<number>();
     pitches.forEach((pitch, index) => {
-        const halfInning = `${pitch.half} ${pitch.inning}`;
+        const halfInning = getHalfIndex(pitch.inning, pitch.half);
         const outing = outings.at(-1);
         const previous = pitches[index - 1];
-        if (!outing || !previous || Date.parse(pitch.at) - Date.parse(previous.at) > MAX_OUTING_GAP_MS) {
+        if (!outing || !previous || isSuspendedBetween(previous, pitch)) {
             outings.push({ startedAt: pitch.at, pitchCount: 1, lastBatterPitchNumber: 1, inningCount: 1 });
             halfInnings = new Set([halfInning]);
             return;

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorName } from '@/styles/palette';
 import { useColors } from '@/styles/theme';
@@ -15,7 +15,7 @@ interface AppIconProps {
 }
 
 /** Hidden from screen readers: the control or the text beside it carries the meaning. */
-export function AppIcon({ name, size = 24, tone = 'text', color }: AppIconProps): ReactElement {
+export const AppIcon = memo(function AppIcon({ name, size = 24, tone = 'text', color }: AppIconProps): ReactElement {
     const colors = useColors();
     return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? colors[tone]} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/styles/palette';
@@ -15,7 +15,7 @@ interface AppTextProps extends TextProps {
     isCentered?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
     variant = 'body',
     size,
     tone = 'text',
@@ -35,7 +35,7 @@ export function AppText({
             {...textProps}
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     ...TEXT_VARIANTS,

@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PITCH_RESULT_LABELS } from '@/domain/labels';
 import type { PitchResult } from '@/domain/types';
@@ -14,13 +13,9 @@ import { useColors } from '@/styles/theme';
 
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { TapSurface, type TapSurfaceProps } from './TapSurface';
 
-interface KeyProps {
-    label: string;
-    onPress: () => void;
-    isDisabled?: boolean;
-    testID?: string;
-}
+type KeyProps = Omit<TapSurfaceProps, 'style' | 'children'>;
 
 const PITCH_KEY_TEST_IDS: Record<PitchResult, string> = {
     ball: 'key-ball',
@@ -29,14 +24,7 @@ const PITCH_KEY_TEST_IDS: Record<PitchResult, string> = {
     inPlay: 'key-in-play',
 };
 
-function Key({
-    label,
-    onPress,
-    isDisabled,
-    testID,
-    style,
-    children,
-}: KeyProps & { style: ViewStyle; children: ReactNode }): ReactElement {
+function Key({ onPress, style, ...surfaceProps }: TapSurfaceProps): ReactElement {
     const dispatch = useAppDispatch();
 
     function handlePress(): void {
@@ -44,19 +32,7 @@ function Key({
         onPress();
     }
 
-    return (
-        <Pressable
-            accessibilityRole="button"
-            accessibilityLabel={label}
-            accessibilityState={{ disabled: isDisabled }}
-            disabled={isDisabled}
-            onPress={handlePress}
-            testID={testID}
-            style={({ pressed }) => [styles.key, style, pressed && styles.pressed, isDisabled && styles.disabled]}
-        >
-            {children}
-        </Pressable>
-    );
+    return <TapSurface {...surfaceProps} onPress={handlePress} style={[styles.key, style]} />;
 }
 
 export function PitchKey({ gameId, result }: { gameId: string; result: PitchResult }): ReactElement {
@@ -106,6 +82,4 @@ export function UndoKey({ gameId, canUndo }: { gameId: string; canUndo: boolean 
 
 const styles = StyleSheet.create({
     key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.key },
-    pressed: { opacity: 0.7 },
-    disabled: { opacity: 0.45 },
 });

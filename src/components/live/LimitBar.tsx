@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import type { MoundStatus } from '@/domain/moundStatus';
 import { blendColors } from '@/styles/contrast';
@@ -10,20 +10,24 @@ interface LimitBarProps {
     colors: ColorPair;
 }
 
+const ThresholdGap = memo(function ThresholdGap({ left, color }: { left: DimensionValue; color: string }): ReactElement {
+    return <View style={[styles.gap, { left, backgroundColor: color }]} />;
+});
+
 /** Has a gap at each rest threshold. With no limit it is a rule of the same height, so that nothing moves between halves. */
 export function LimitBar({ status, colors: { background, foreground } }: LimitBarProps): ReactElement {
     const { totals, pitchLimit, thresholdPitchNumbers } = status;
     const trackStyle = { backgroundColor: blendColors(background, foreground, 0.18) };
     if (pitchLimit === null) return <View style={[styles.rule, trackStyle]} />;
 
-    const getOffset = (count: number): `${number}%` => `${count >= pitchLimit ? 100 : (count * 100) / pitchLimit}%`;
+    const getOffset = (count: number): DimensionValue => `${count >= pitchLimit ? 100 : (count * 100) / pitchLimit}%`;
     return (
         <View style={[styles.track, trackStyle]}>
             <View style={{ width: getOffset(totals.pitchCount), backgroundColor: foreground }} />
             {thresholdPitchNumbers
                 .filter((threshold) => threshold < pitchLimit)
                 .map((threshold) => (
-                    <View key={threshold} style={[styles.gap, { left: getOffset(threshold), backgroundColor: background }]} />
+                    <ThresholdGap key={threshold} left={getOffset(threshold)} color={background} />
                 ))}
         </View>
     );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -16,13 +16,23 @@ export function useLimitColors(limitLevel: LimitLevel): ColorPair {
     return { normal: { background: surface, foreground: text }, warning: AMBER_COLORS, reached: ALERT_COLORS }[limitLevel];
 }
 
+/** Separate from the card, whose content changes with every pitch, because an animated view is slow to render. */
+const ColorTransition = memo(function ColorTransition({ color }: { color: string }): ReactElement {
+    const colorStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(color, { duration: 160 }) }));
+    return <Animated.View style={[StyleSheet.absoluteFill, styles.transition, colorStyle]} />;
+});
+
 /** A card that fades to amber near the pitch limit, and to red at it. */
-export function LimitCard({ limitLevel, style, ...viewProps }: ViewProps & { limitLevel: LimitLevel }): ReactElement {
+export function LimitCard({ limitLevel, style, children, ...viewProps }: ViewProps & { limitLevel: LimitLevel }): ReactElement {
     const { outline } = useColors();
     const { background } = useLimitColors(limitLevel);
-    const colorStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(background, { duration: 160 }) }));
     const borderColor = limitLevel === 'normal' ? outline : background;
-    return <Animated.View style={[styles.card, { borderColor }, style, colorStyle]} {...viewProps} />;
+    return (
+        <View style={[styles.card, { borderColor, backgroundColor: background }, style]} {...viewProps}>
+            <ColorTransition color={background} />
+            {children}
+        </View>
+    );
 }
 
 export function LimitText({ status: { limitLevel, limitText } }: { status: MoundStatus }): ReactElement {
@@ -41,6 +51,7 @@ export function LimitText({ status: { limitLevel, limitText } }: { status: Mound
 
 const styles = StyleSheet.create({
     card: { gap: 2, paddingHorizontal: 14, paddingVertical: 6, borderRadius: RADII.card, borderWidth: 1 },
+    transition: { borderRadius: RADII.card - 1 },
     limitText: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     text: { flexShrink: 1 },
 });

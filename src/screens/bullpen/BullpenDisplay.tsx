@@ -2,35 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { StackHeader } from '@/components/layout/StackHeader';
 import { LimitBar } from '@/components/live/LimitBar';
 import { LimitCard, LimitText, useLimitColors } from '@/components/live/LimitCard';
-import { DistanceChip } from '@/components/radar/DistanceChip';
 import { StatCard } from '@/components/stats/StatTiles';
 import { clampToRange } from '@/domain/limits';
 import { describeMoundStatus, type MoundStatus } from '@/domain/moundStatus';
 import { buildSpeedSeries, computeSpeedStatistics } from '@/domain/speedSeries';
 import { formatSpeed } from '@/domain/speedUnits';
-import type { Game } from '@/domain/types';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { changeGameOptions } from '@/state/games/gameThunks';
-import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectUnit } from '@/state/settings/settingsSlice';
 
 interface BullpenDisplayProps {
     status: MoundStatus;
-}
-
-export function BullpenHeader({ game, status }: BullpenDisplayProps & { game: Game }): ReactElement {
-    const dispatch = useAppDispatch();
-    return (
-        <StackHeader title={status.pitcher ? status.name : 'Bullpen'}>
-            <DistanceChip
-                distanceM={game.distanceM}
-                onChange={(distanceM) => dispatch(changeGameOptions(game.id, { distanceM }))}
-            />
-        </StackHeader>
-    );
 }
 
 export function BullpenDisplay({ status }: BullpenDisplayProps): ReactElement {

@@ -18,7 +18,8 @@ import { useMoundStatus } from '@/hooks/useMoundStatus';
 import { setPendingSpeed } from '@/state/games/gameThunks';
 import { useAppDispatch } from '@/state/hooks';
 
-import { BullpenDisplay, BullpenHeader } from './BullpenDisplay';
+import { BullpenDisplay } from './BullpenDisplay';
+import { BullpenHeader } from './BullpenHeader';
 import { BullpenKeypad } from './BullpenKeypad';
 import { BullpenMenuSheet, type BullpenSheet } from './BullpenMenuSheet';
 import { getRecentPitchesHeight, RecentPitches } from './RecentPitches';
@@ -55,7 +56,7 @@ function Bullpen({ record }: { record: GameRecord }): ReactElement {
     return (
         <>
             <SplitPanes
-                header={<BullpenHeader game={game} status={status} />}
+                header={<BullpenHeader gameId={game.id} pitcherName={status.pitcher?.name} distanceM={game.distanceM} />}
                 display={<BullpenDisplay status={status} />}
                 controls={controls}
             />

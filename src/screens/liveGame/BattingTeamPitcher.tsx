@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
-import { describeMoundStatus, describePitchProgress, type MoundStatus } from '@/domain/moundStatus';
+import { describeMoundStatus, describePitchProgress } from '@/domain/moundStatus';
 
-interface BattingTeamPitcherProps {
-    status: MoundStatus;
-}
+import { useLiveGame } from './LiveGameProvider';
 
 const LIMIT_TONES = { normal: 'muted', warning: 'accent', reached: 'danger' } as const;
 
 /** Keeps a pitcher's count in view while their team bats. */
-export function BattingTeamPitcher({ status }: BattingTeamPitcherProps): ReactElement {
+export function BattingTeamPitcher(): ReactElement | null {
+    const status = useLiveGame().battingStatus;
+    if (!status) return null;
     const tone = LIMIT_TONES[status.limitLevel];
     return (
         <Row accessible aria-label={`In the dugout: ${describeMoundStatus(status)}`} style={styles.row}>

@@ -21,16 +21,19 @@ interface LampGroupProps {
 
 export const LAMPS_HEIGHT = 38;
 
-const LampGroup = memo(function LampGroup({ label, litCount, lampCount, color, scale }: LampGroupProps): ReactElement {
-    const diameter = Math.round(19 * scale);
+const Lamp = memo(function Lamp({ diameter, litColor }: { diameter: number; litColor: string | null }): ReactElement {
     const shape = { width: diameter, height: diameter, borderRadius: diameter / 2 };
+    return <View style={[shape, litColor === null ? styles.unlit : { backgroundColor: litColor }]} />;
+});
+
+const LampGroup = memo(function LampGroup({ label, litCount, lampCount, color, scale }: LampGroupProps): ReactElement {
     return (
         <View style={[styles.group, { gap: 5 * scale }]}>
             <AppText variant="numeral" size={20 * scale} tone="muted" allowFontScaling={false}>
                 {label}
             </AppText>
             {Array.from({ length: lampCount }, (_value, index) => (
-                <View key={index} style={[shape, index < litCount ? { backgroundColor: color } : styles.unlit]} />
+                <Lamp key={index} diameter={Math.round(19 * scale)} litColor={index < litCount ? color : null} />
             ))}
         </View>
     );

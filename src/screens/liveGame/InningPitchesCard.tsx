@@ -7,22 +7,20 @@ import { Section } from '@/components/common/Section';
 import { CountBars } from '@/components/stats/CountBars';
 import { formatOrdinal } from '@/domain/labels';
 import { countPitchesByInning } from '@/domain/totals';
-import type { Pitch } from '@/domain/types';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
-interface InningPitchesCardProps {
-    pitches: Pitch[];
-    currentInning: number;
-}
+import { useLiveGame } from './LiveGameProvider';
 
 const MAX_BAR_COUNT = 9;
 const BAR_TEXT_HEIGHT = 52;
 /** A bar of this many pitches, a long inning, fills the card. */
 const FULL_BAR_COUNT = 18;
 
-export function InningPitchesCard({ pitches, currentInning }: InningPitchesCardProps): ReactElement {
+export function InningPitchesCard(): ReactElement {
+    const { record, fieldingStatus } = useLiveGame();
+    const currentInning = record.state.inning;
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
-    const counts = countPitchesByInning(pitches);
+    const counts = countPitchesByInning(fieldingStatus.pitches);
     if (!counts.some(({ inning }) => inning >= currentInning)) counts.push({ inning: currentInning, pitchCount: 0 });
     const bars = counts
         .slice(-MAX_BAR_COUNT)

@@ -9,19 +9,17 @@ import { ResultDot } from '@/components/stats/ResultDot';
 import { describeLastAction } from '@/domain/scoreboardLabels';
 import { getSpeedValue } from '@/domain/speedSeries';
 import { describeSpeed, formatSpeed } from '@/domain/speedUnits';
-import type { GameRecord } from '@/domain/types';
 import { setPendingSpeed } from '@/state/games/gameThunks';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectUnit } from '@/state/settings/settingsSlice';
 
-interface LastActionRowProps {
-    record: GameRecord;
-}
+import { useLiveGame } from './LiveGameProvider';
 
 const MAX_DOT_COUNT = 6;
 
 /** The pitches of this at-bat, or the speed that waits for the next one, and the last action. */
-export function LastActionRow({ record: { game, state, pitches } }: LastActionRowProps): ReactElement {
+export function LastActionRow(): ReactElement {
+    const { game, state, pitches } = useLiveGame().record;
     const dispatch = useAppDispatch();
     const unit = useAppSelector(selectUnit);
     const lastAction = describeLastAction(game, state);

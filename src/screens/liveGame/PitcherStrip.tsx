@@ -8,19 +8,21 @@ import { LimitBar } from '@/components/live/LimitBar';
 import { LimitCard, LimitText, useLimitColors } from '@/components/live/LimitCard';
 import { StatTiles } from '@/components/stats/StatTiles';
 import { listResultCounts } from '@/domain/labels';
-import { describeMoundStatus, type MoundStatus } from '@/domain/moundStatus';
+import { describeMoundStatus } from '@/domain/moundStatus';
 import { findLatestSpeed } from '@/domain/speedSeries';
 import { formatSpeed } from '@/domain/speedUnits';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppSelector } from '@/state/hooks';
 import { selectUnit } from '@/state/settings/settingsSlice';
 
+import { useLiveGame } from './LiveGameProvider';
+
 interface PitcherStripProps {
-    status: MoundStatus;
     onPress: () => void;
 }
 
-export function PitcherStrip({ status, onPress }: PitcherStripProps): ReactElement {
+export function PitcherStrip({ onPress }: PitcherStripProps): ReactElement {
+    const status = useLiveGame().fieldingStatus;
     const { name, pitcher, totals, pitchLimit, limitLevel } = status;
     const unit = useAppSelector(selectUnit);
     const { isShort, isTablet } = useLayout();
@@ -50,7 +52,7 @@ export function PitcherStrip({ status, onPress }: PitcherStripProps): ReactEleme
                             </AppText>
                             {pitcher && (
                                 <AppText variant="label" color={foreground}>
-                                    {pitcher.throws}HP
+                                    {`${pitcher.throws}HP`}
                                 </AppText>
                             )}
                         </View>
@@ -62,7 +64,7 @@ export function PitcherStrip({ status, onPress }: PitcherStripProps): ReactEleme
                         </AppText>
                         {pitchLimit !== null && (
                             <AppText variant="numeral" size={18} color={foreground}>
-                                / {pitchLimit}
+                                {`/ ${pitchLimit}`}
                             </AppText>
                         )}
                     </View>

@@ -18,11 +18,9 @@ import { RADII } from '@/styles/metrics';
 import { palette } from '@/styles/palette';
 
 import { CountLamps, LAMPS_HEIGHT } from './CountLamps';
+import { useLiveGame } from './LiveGameProvider';
 
-interface ScoreboardProps {
-    game: Game;
-    state: GameState;
-}
+export type ScoreboardHeaderProps = Pick<Game, 'sport' | 'inningsPlanned'>;
 
 // Sizes at scale 1.
 const BASE_WIDTH = 290;
@@ -34,10 +32,7 @@ const MIN_SCALE_WITH_LINE_SCORE = 0.8;
 /** A portrait tablet's pane is tall and narrow, so the teams and the count go above each other. */
 const STACKED_HEIGHT = 560;
 
-export const ScoreboardHeader = memo(function ScoreboardHeader({
-    sport,
-    inningsPlanned,
-}: Pick<Game, 'sport' | 'inningsPlanned'>): ReactElement {
+export const ScoreboardHeader = memo(function ScoreboardHeader({ sport, inningsPlanned }: ScoreboardHeaderProps): ReactElement {
     return (
         <StackHeader>
             <AppText variant="caption" tone="muted" style={styles.setup}>
@@ -67,7 +62,8 @@ const InningPill = memo(function InningPill({
 });
 
 /** Scales to the space that the keys and the strip leave. On a short screen, the line score gives way first. */
-export function Scoreboard({ game, state }: ScoreboardProps): ReactElement {
+export function Scoreboard(): ReactElement {
+    const { game, state } = useLiveGame().record;
     const [size, handleLayout] = useMeasuredSize({ width: BASE_WIDTH, height: SCORE_HEIGHT + LINE_SCORE_HEIGHT + FIXED_HEIGHT });
     const scalableHeight = size.height - FIXED_HEIGHT * useLayout().fontScale;
     const hasLineScore = scalableHeight / (SCORE_HEIGHT + LINE_SCORE_HEIGHT) >= MIN_SCALE_WITH_LINE_SCORE;
