@@ -36,8 +36,10 @@ export function launchApp(data: StoredData = {}, initialUrl = '/') {
 
 /** Force-closes the app and opens it from its icon. Only the storage and the store account survive. */
 export function relaunchApp(services: TestServices) {
+    const now = Date.now();
     screen.unmount();
     jest.clearAllTimers();
+    jest.setSystemTime(now);
     return renderApp(services);
 }
 

@@ -89,8 +89,12 @@ export function applyPlay(record: GameRecord, play: Play, metadata: InputMetadat
             return commitChange(record, startNextBatter(state));
         case 'endHalf':
             return commitChange(record, startNextHalf(state));
-        case 'changePitcher':
-            return commitChange(record, assignPitcher(state, play.pitchingFor, play.pitcherId));
+        case 'changePitcher': {
+            const nextState = assignPitcher(state, play.pitchingFor, play.pitcherId);
+            // A waiting speed was measured on the pitcher who is leaving.
+            const pendingSpeed = getActivePitcherId(nextState) === getActivePitcherId(state) ? state.pendingSpeed : null;
+            return commitChange(record, { ...nextState, pendingSpeed });
+        }
         case 'editScore':
             return commitChange(record, applyScoreEdit(state, play.edit));
         case 'saveSpeed':

@@ -1,4 +1,4 @@
-import { applyScript, buildFinalGame, buildLiveGame } from '@test/builders';
+import { applyPlays, applyScript, buildFinalGame, buildLiveGame, TIMED_SPEED } from '@test/builders';
 
 import { buildPitchingLines } from '../summary';
 import { revertLastChange } from '../undo';
@@ -42,6 +42,18 @@ describe('pitching lines', () => {
 
     it('credits no outs for a half-inning that ends on a run cap', () => {
         expect(getTotalsByLine('inPlay out endHalf').eli.outCount).toBe(1);
+    });
+});
+
+describe('a waiting speed', () => {
+    const record = applyPlays(buildLiveGame('', { startingPitcherId: 'eli' }), [{ type: 'saveSpeed', measurement: TIMED_SPEED }]);
+
+    it('does not pass to the next pitcher', () => {
+        expect(applyScript(record, 'pitcher:home:theo ball').pitches[0].speedKph).toBeNull();
+    });
+
+    it('stays through a change for the batting team', () => {
+        expect(applyScript(record, 'pitcher:away:theo ball').pitches[0].speedKph).toBe(132.8);
     });
 });
 

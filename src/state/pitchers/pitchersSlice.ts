@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PitchersById } from '@/domain/labels';
-import { mergeRosters } from '@/domain/storage/merge';
+import { getNextUpdatedAt, mergeRosters } from '@/domain/storage/merge';
 import type { ExternalOuting, IsoDateTime, Pitcher } from '@/domain/types';
 
 import type { RootState } from '../store';
@@ -19,7 +19,7 @@ function updatePitcher(roster: Pitcher[], { pitcherId, at }: PitcherEvent, updat
     const pitcher = roster.find((candidate) => candidate.id === pitcherId);
     if (!pitcher) return;
     update(pitcher);
-    pitcher.updatedAt = at;
+    pitcher.updatedAt = getNextUpdatedAt(pitcher.updatedAt, at);
 }
 
 const pitchersSlice = createSlice({
