@@ -8,9 +8,10 @@ import { ActionButton } from '../common/ActionButton';
 
 interface UndoButtonProps {
     record: GameRecord;
+    isDisabled?: boolean;
 }
 
-export function UndoButton({ record: { game, undoSnapshots } }: UndoButtonProps): ReactElement {
+export function UndoButton({ record: { game, undoSnapshots }, isDisabled }: UndoButtonProps): ReactElement {
     const dispatch = useAppDispatch();
     return (
         <ActionButton
@@ -18,7 +19,7 @@ export function UndoButton({ record: { game, undoSnapshots } }: UndoButtonProps)
             icon="undo-variant"
             variant="secondary"
             flex={1}
-            isDisabled={undoSnapshots.length === 0}
+            isDisabled={isDisabled || undoSnapshots.length === 0}
             onPress={() => dispatch(undoLastAction(game.id))}
         />
     );

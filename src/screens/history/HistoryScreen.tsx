@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,13 +5,17 @@ import { Section } from '@/components/common/Section';
 import { createOptions, SegmentedControl } from '@/components/common/SegmentedControl';
 import { StatusMessage } from '@/components/common/StatusMessage';
 import { GameCard } from '@/components/games/GameCard';
+import { READ_ERROR_ADVICE } from '@/components/games/readErrorAdvice';
 import { ContentColumn } from '@/components/layout/ContentColumn';
 import { Grid, useColumnCount } from '@/components/layout/Grid';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { formatMonth } from '@/domain/labels';
 import type { GameKind } from '@/domain/types';
 import { useGameSummaries } from '@/hooks/useGameSummaries';
+import { useAppSelector } from '@/state/hooks';
+import { selectFirstGameReadError } from '@/state/persistence/storageStatusSlice';
 import { GRID_WIDTH } from '@/styles/metrics';
 
 import { buildHistoryRows, type HistoryRow } from './historyRows';
@@ -37,6 +40,7 @@ function renderRow({ item: { month, summaries } }: { item: HistoryRow }): ReactE
 
 export function HistoryScreen(): ReactElement {
     const summaries = useGameSummaries();
+    const readError = useAppSelector(selectFirstGameReadError);
     const columnCount = useColumnCount();
     const [filter, setFilter] = useState<Filter>('all');
     const rows = useMemo(() => {
@@ -56,17 +60,20 @@ export function HistoryScreen(): ReactElement {
             {rows.length === 0 ? (
                 <StatusMessage
                     icon="history"
-                    title={EMPTY_TITLES[filter]}
-                    message="Start a game or a bullpen from Home. Each one is saved here as you go."
+                    title={readError ? 'Couldn’t open a saved game' : EMPTY_TITLES[filter]}
+                    message={
+                        readError
+                            ? READ_ERROR_ADVICE[readError]
+                            : 'Start a game or a bullpen from Home. Each one is saved here as you go.'
+                    }
                 />
             ) : (
-                <FlashList
+                <VirtualList
                     key={filter}
                     data={rows}
                     keyExtractor={(row) => row.key}
                     renderItem={renderRow}
                     contentContainerStyle={styles.list}
-                    maintainVisibleContentPosition={{ disabled: true }}
                 />
             )}
         </ScreenFrame>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,9 +10,11 @@ import { StatusMessage } from '@/components/common/StatusMessage';
 import { Touchable } from '@/components/common/Touchable';
 import { GameLoader } from '@/components/games/GameLoader';
 import { PitchRow } from '@/components/games/PitchRow';
+import { UndoButton } from '@/components/games/UndoButton';
 import { ContentColumn } from '@/components/layout/ContentColumn';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { formatHalfInning, getLineName } from '@/domain/labels';
 import { getPitchLineKey } from '@/domain/lineKeys';
 import { buildPitchLog, type PitchLogRow } from '@/domain/report/reportModel';
@@ -22,8 +23,7 @@ import { getSpeedValue } from '@/domain/speedSeries';
 import { describeSpeed } from '@/domain/speedUnits';
 import { groupPitchesByLine } from '@/domain/summary';
 import type { GameRecord } from '@/domain/types';
-import { undoLastAction } from '@/state/games/gameThunks';
-import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectPitchersById } from '@/state/pitchers/pitchersSlice';
 import { selectUnit } from '@/state/settings/settingsSlice';
 
@@ -32,7 +32,6 @@ import { PitchActionsSheet } from './PitchActionsSheet';
 
 function PitchLog({ record }: { record: GameRecord }): ReactElement {
     const { game, pitches } = record;
-    const dispatch = useAppDispatch();
     const pitchersById = useAppSelector(selectPitchersById);
     const unit = useAppSelector(selectUnit);
     const [chosenLineKey, setChosenLineKey] = useState<string | null>(null);
@@ -96,19 +95,10 @@ function PitchLog({ record }: { record: GameRecord }): ReactElement {
         </ContentColumn>
     );
     // This screen shows no score, so undoing a run or an out here would go unnoticed.
-    const canUndo = record.state.lastAction === 'correctLog' && record.undoSnapshots.length > 0;
+    const canUndo = record.state.lastAction === 'correctLog';
     const footer = (
         <ButtonRow>
-            {game.status === 'live' && (
-                <ActionButton
-                    label="Undo"
-                    icon="undo-variant"
-                    variant="secondary"
-                    flex={1}
-                    isDisabled={!canUndo}
-                    onPress={() => dispatch(undoLastAction(game.id))}
-                />
-            )}
+            {game.status === 'live' && <UndoButton record={record} isDisabled={!canUndo} />}
             <ActionButton label="Add a missed pitch" flex={1.8} onPress={() => setIsAdding(true)} />
         </ButtonRow>
     );
@@ -122,12 +112,11 @@ function PitchLog({ record }: { record: GameRecord }): ReactElement {
                     message="Each pitch that you count shows up here, where you can correct it."
                 />
             ) : (
-                <FlashList
+                <VirtualList
                     data={rows}
                     keyExtractor={({ pitch }) => pitch.id}
                     renderItem={renderRow}
                     ListHeaderComponent={instructions}
-                    maintainVisibleContentPosition={{ disabled: true }}
                 />
             )}
             {selectedRow && <PitchActionsSheet record={record} row={selectedRow} onClose={() => setSelectedRow(null)} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { Grid, GridColumn } from '@/components/layout/Grid';
 import { MissingContent } from '@/components/layout/MissingContent';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { getRestStatus } from '@/domain/armCare/eligibility';
 import { buildCareer } from '@/domain/career';
 import type { Pitcher } from '@/domain/types';
@@ -69,7 +69,7 @@ function PitcherDetail({ pitcher }: { pitcher: Pitcher }): ReactElement {
     );
     return (
         <ScreenFrame header={header} contentWidth={GRID_WIDTH}>
-            <FlashList
+            <VirtualList
                 data={career.appearances}
                 keyExtractor={({ game }) => game.id}
                 renderItem={({ item }) => <AppearanceRow appearance={item} />}

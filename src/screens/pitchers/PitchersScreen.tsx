@@ -1,19 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { StatusMessage } from '@/components/common/StatusMessage';
+import { READ_ERROR_ADVICE } from '@/components/games/readErrorAdvice';
 import { ContentColumn } from '@/components/layout/ContentColumn';
 import { Grid, splitIntoRows, useColumnCount } from '@/components/layout/Grid';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { PitcherFormSheet } from '@/components/pitchers/PitcherFormSheet';
 import { buildRosterEntries, type RosterEntry } from '@/domain/roster';
 import { useGameSummaries } from '@/hooks/useGameSummaries';
 import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectReadErrors } from '@/state/persistence/storageStatusSlice';
 import { selectPitchers } from '@/state/pitchers/pitchersSlice';
 import { createPitcher } from '@/state/pitchers/pitcherThunks';
 import { GRID_WIDTH } from '@/styles/metrics';
@@ -36,6 +38,7 @@ export function PitchersScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const pitchers = useAppSelector(selectPitchers);
     const summaries = useGameSummaries();
+    const readError = useAppSelector(selectReadErrors).pitchers;
     const today = useToday();
     const columnCount = useColumnCount();
     const [isAdding, setIsAdding] = useState(false);
@@ -61,11 +64,19 @@ export function PitchersScreen(): ReactElement {
             {entries.length === 0 ? (
                 <StatusMessage
                     icon="account-group"
-                    title="No pitchers yet"
-                    message="Add a pitcher to follow their pitch counts, speeds and rest days."
+                    title={readError ? 'Couldn’t open your pitchers' : 'No pitchers yet'}
+                    message={
+                        readError
+                            ? READ_ERROR_ADVICE[readError]
+                            : 'Add a pitcher to follow their pitch counts, speeds and rest days.'
+                    }
                 />
             ) : (
-                <FlashList data={splitIntoRows(entries, columnCount)} renderItem={renderRow} contentContainerStyle={styles.list} />
+                <VirtualList
+                    data={splitIntoRows(entries, columnCount)}
+                    renderItem={renderRow}
+                    contentContainerStyle={styles.list}
+                />
             )}
             {isAdding && (
                 <PitcherFormSheet onSave={(details) => dispatch(createPitcher(details))} onClose={() => setIsAdding(false)} />

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 
 import { IconAction } from '@/components/common/IconAction';
 import { ListRow } from '@/components/common/ListRow';
 import { ListDivider } from '@/components/common/RowGroup';
 import { StatusMessage } from '@/components/common/StatusMessage';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SpeedQuantity } from '@/components/stats/Quantity';
 import { formatDistance } from '@/domain/distance';
 import { formatStartTime } from '@/domain/labels';
@@ -40,12 +40,11 @@ export const RadarEntryList = memo(function RadarEntryList({ entries }: RadarEnt
     if (entries.length === 0)
         return <StatusMessage icon="speedometer" title="No speeds saved" message="Time a pitch or type a speed, then tap Save." />;
     return (
-        <FlashList
+        <VirtualList
             data={[...entries].reverse()}
             keyExtractor={(entry) => entry.id}
             renderItem={renderEntry}
             ItemSeparatorComponent={ListDivider}
-            maintainVisibleContentPosition={{ disabled: true }}
         />
     );
 });

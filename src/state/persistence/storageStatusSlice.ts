@@ -5,7 +5,7 @@ import { gameDeleted, gamesImported } from '../games/gamesSlice';
 import { rosterImported } from '../pitchers/pitchersSlice';
 import { radarSessionImported } from '../radar/radarSlice';
 import type { RootState } from '../store';
-import { getGameKey } from './documents';
+import { extractGameIds, getGameKey } from './documents';
 import type { ReadError } from './DocumentStore';
 
 export type ReadErrorsByKey = Partial<Record<string, ReadError>>;
@@ -61,3 +61,8 @@ export const selectIsSaveFailing = (state: RootState): boolean => state.storageS
 export const selectReadErrors = (state: RootState): ReadErrorsByKey => state.storageStatus.readErrors;
 export const selectGameReadError = (state: RootState, gameId: string): ReadError | undefined =>
     state.storageStatus.readErrors[getGameKey(gameId)];
+
+export function selectFirstGameReadError(state: RootState): ReadError | undefined {
+    const [gameId] = extractGameIds(Object.keys(selectReadErrors(state)));
+    return gameId === undefined ? undefined : selectGameReadError(state, gameId);
+}
