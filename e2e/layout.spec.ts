@@ -17,7 +17,7 @@ const PRIMARY_BUTTONS: Record<string, (string | RegExp)[]> = {
     '/game/new': ['Start'],
     '/game/live': ['Ball', 'Strike', 'Foul', 'In play', 'Out +1', 'Run +1', 'Undo', 'Radar', 'Menu'],
     '/game/over': ['End game', 'Keep playing', 'Undo'],
-    '/bullpen/pen': ['Ball', 'Strike', 'Undo', /^Tap at release/],
+    '/bullpen/pen': ['Ball', 'Strike', 'Undo', 'Pitcher', /^Tap at release/],
     '/radar': ['Save', 'Discard'],
     '/report/final': ['Share', 'Delete'],
     '/pitchers': ['Add pitcher'],

@@ -147,7 +147,7 @@ test('ranks a ten-player tryout in one table', async ({ app, page }) => {
     await app.tapControls('Ana', 'Start');
 
     for (const [index, name] of names.entries()) {
-        if (index > 0) await app.tapControls('Menu', /^Change pitcher/, name, 'Confirm change');
+        if (index > 0) await app.tapControls('Pitcher', name);
         await app.timePitch(950 - index * 50);
         await app.tapKeys('strike ball');
     }

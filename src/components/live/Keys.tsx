@@ -55,10 +55,10 @@ export function PitchKey({ gameId, result }: { gameId: string; result: PitchResu
     );
 }
 
-export function UtilityKey({ icon, ...keyProps }: KeyProps & { icon: IconName }): ReactElement {
+export function UtilityKey({ icon, flex = 1, ...keyProps }: KeyProps & { icon: IconName; flex?: number }): ReactElement {
     const colors = useColors();
     return (
-        <Key {...keyProps} style={{ backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 }}>
+        <Key {...keyProps} style={{ flex, backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 }}>
             <AppIcon name={icon} />
             <AppText variant="strong" size={13} numberOfLines={1}>
                 {keyProps.label}

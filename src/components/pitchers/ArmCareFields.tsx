@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatAgeGroup, RULE_SET_LABELS } from '@/domain/armCare/restLabels';
 import { AGE_GROUPS, getRestRule, listRuleSets } from '@/domain/armCare/rules';
-import type { AgeGroup, ArmCareProfile } from '@/domain/types';
+import type { AgeGroup, ArmCareProfile, RuleSetId, Sport } from '@/domain/types';
 
 import { AppText } from '../common/AppText';
 import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
@@ -10,14 +10,22 @@ import { Section } from '../common/Section';
 
 interface ArmCareFieldsProps {
     profile: ArmCareProfile | null;
+    /** Decides the default rule set. */
+    sport?: Sport;
     onChange: (profile: ArmCareProfile | null) => void;
 }
 
-export function ArmCareFields({ profile, onChange }: ArmCareFieldsProps): ReactElement {
+function getDefaultRuleSet(ageGroup: AgeGroup, sport: Sport | undefined): RuleSetId {
+    return listRuleSets(ageGroup).find((ruleSet) => getRestRule({ ageGroup, ruleSet })?.sport === sport) ?? 'pitchSmart';
+}
+
+export function ArmCareFields({ profile, sport, onChange }: ArmCareFieldsProps): ReactElement {
     const rule = getRestRule(profile);
 
     function selectAgeGroup(ageGroup: AgeGroup): void {
-        onChange({ ageGroup, ruleSet: listRuleSets(ageGroup).find((ruleSet) => ruleSet === profile?.ruleSet) ?? 'pitchSmart' });
+        const isChosen = profile !== null && profile.ruleSet !== getDefaultRuleSet(profile.ageGroup, sport);
+        const isKept = isChosen && listRuleSets(ageGroup).includes(profile.ruleSet);
+        onChange({ ageGroup, ruleSet: isKept ? profile.ruleSet : getDefaultRuleSet(ageGroup, sport) });
     }
 
     return (

@@ -4,8 +4,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { MAX_PITCHER_NAME_LENGTH } from '@/domain/limits';
 import { THROWS_LABELS } from '@/domain/labels';
 import { normalizeName, validateName } from '@/domain/textInput';
-import type { Pitcher } from '@/domain/types';
+import type { Pitcher, Sport } from '@/domain/types';
 import { useSingleCall } from '@/hooks/useSingleCall';
+import { selectLatestGame } from '@/state/games/gameSelectors';
+import { useAppSelector } from '@/state/hooks';
 import type { PitcherDetails } from '@/state/pitchers/pitchersSlice';
 
 import { ActionButton } from '../common/ActionButton';
@@ -18,12 +20,15 @@ import { ArmCareFields } from './ArmCareFields';
 interface PitcherFormSheetProps {
     /** The pitcher to edit. Without one, the form adds a pitcher. */
     pitcher?: Pitcher;
+    /** The sport of the game that the pitcher is being added to. Without it, the sport of the latest game applies. */
+    sport?: Sport;
     onSave: (details: PitcherDetails) => void;
     onDelete?: () => void;
     onClose: () => void;
 }
 
-export function PitcherFormSheet({ pitcher, onSave, onDelete, onClose }: PitcherFormSheetProps): ReactElement {
+export function PitcherFormSheet({ pitcher, sport, onSave, onDelete, onClose }: PitcherFormSheetProps): ReactElement {
+    const latestSport = useAppSelector((state) => selectLatestGame(state, 'game')?.sport);
     const { control, handleSubmit, formState } = useForm<PitcherDetails>({
         defaultValues: { name: pitcher?.name ?? '', throws: pitcher?.throws ?? 'R', armCare: pitcher?.armCare ?? null },
     });
@@ -72,7 +77,9 @@ export function PitcherFormSheet({ pitcher, onSave, onDelete, onClose }: Pitcher
             <Controller
                 control={control}
                 name="armCare"
-                render={({ field }) => <ArmCareFields profile={field.value} onChange={field.onChange} />}
+                render={({ field }) => (
+                    <ArmCareFields profile={field.value} sport={sport ?? latestSport} onChange={field.onChange} />
+                )}
             />
         </BottomSheet>
     );

@@ -20,6 +20,8 @@ interface BullpenKeypadProps {
 
 /** Holds the count, the totals and one recent pitch. */
 const DISPLAY_HEIGHT = 300;
+/** Fits "Type speed" in large text at a screen width of 320. */
+const SPEED_KEY_FLEX = 1.55;
 
 export const BullpenKeypad = memo(function BullpenKeypad({
     gameId,
@@ -41,11 +43,18 @@ export const BullpenKeypad = memo(function BullpenKeypad({
                         <UtilityKey
                             label="Discard"
                             icon="close-circle-outline"
+                            flex={SPEED_KEY_FLEX}
                             onPress={() => dispatch(setPendingSpeed(gameId, null))}
                         />
                     ) : (
-                        <UtilityKey label="Type speed" icon="dialpad" onPress={() => onOpenSheet('typeSpeed')} />
+                        <UtilityKey
+                            label="Type speed"
+                            icon="dialpad"
+                            flex={SPEED_KEY_FLEX}
+                            onPress={() => onOpenSheet('typeSpeed')}
+                        />
                     )}
+                    <UtilityKey label="Pitcher" icon="account-switch" onPress={() => onOpenSheet('changePitcher')} />
                     <UtilityKey label="Menu" icon="dots-horizontal" onPress={() => onOpenSheet('menu')} testID="key-menu" />
                 </>
             }

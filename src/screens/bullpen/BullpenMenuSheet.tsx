@@ -27,12 +27,6 @@ export function BullpenMenuSheet({ gameId, onOpenSheet, onClose }: BullpenMenuSh
             footer={<ActionButton label="End session" icon="flag-checkered" onPress={() => dispatch(endGame(gameId))} />}
         >
             <RowGroup>
-                <ListRow
-                    icon="account-switch"
-                    title="Change pitcher"
-                    description="The report compares them"
-                    onPress={() => onOpenSheet('changePitcher')}
-                />
                 <PitchLogLink gameId={gameId} onOpen={onClose} />
                 <ListRow icon="tune" title={GAME_OPTIONS_TITLES.bullpen} onPress={() => onOpenSheet('options')} />
                 <ListRow icon="speedometer" title="Speed unit">

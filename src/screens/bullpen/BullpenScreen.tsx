@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { GameLoader } from '@/components/games/GameLoader';
 import { SplitPanes } from '@/components/layout/SplitPanes';
-import { ChangePitcherSheet } from '@/components/live/ChangePitcherSheet';
 import { GameOptionsSheet } from '@/components/live/GameOptionsSheet';
 import { LiveScreenGuard } from '@/components/live/LiveScreenGuard';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
@@ -22,6 +21,7 @@ import { BullpenDisplay } from './BullpenDisplay';
 import { BullpenHeader } from './BullpenHeader';
 import { BullpenKeypad } from './BullpenKeypad';
 import { BullpenMenuSheet, type BullpenSheet } from './BullpenMenuSheet';
+import { BullpenPitcherSheet } from './BullpenPitcherSheet';
 import { getRecentPitchesHeight, RecentPitches } from './RecentPitches';
 
 function Bullpen({ record }: { record: GameRecord }): ReactElement {
@@ -62,7 +62,7 @@ function Bullpen({ record }: { record: GameRecord }): ReactElement {
             />
             <LiveScreenGuard kind="bullpen" />
             {openSheet === 'menu' && <BullpenMenuSheet gameId={game.id} onOpenSheet={setOpenSheet} onClose={closeSheet} />}
-            {openSheet === 'changePitcher' && <ChangePitcherSheet record={record} onClose={closeSheet} />}
+            {openSheet === 'changePitcher' && <BullpenPitcherSheet record={record} onClose={closeSheet} />}
             {openSheet === 'options' && <GameOptionsSheet game={game} onClose={closeSheet} />}
             {openSheet === 'typeSpeed' && (
                 <BottomSheet title="Speed of the next pitch" isScrollable={false} onClose={closeSheet}>

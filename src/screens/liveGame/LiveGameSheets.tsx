@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ChangePitcherSheet } from '@/components/live/ChangePitcherSheet';
 import { GameOptionsSheet } from '@/components/live/GameOptionsSheet';
 
+import { ChangePitcherSheet } from './ChangePitcherSheet';
 import { EditScoreSheet } from './EditScoreSheet';
 import { EndGameSheet } from './EndGameSheet';
 import { EndOffer } from './EndOffer';

@@ -80,6 +80,7 @@ export function MovePitchesSheet({ record, firstRow, onClose }: MovePitchesSheet
             </RowGroup>
             <Section title="Move to">
                 <PitcherPicker
+                    sport={record.game.sport}
                     selectedId={pitcherId}
                     onSelect={(pitcher) => setPitcherId(pitcher?.id ?? null)}
                     hasNoPitcherOption

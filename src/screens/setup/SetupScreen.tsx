@@ -72,6 +72,7 @@ function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
                 {isGame && <TeamCards setup={setup} onChange={applyChoices} />}
                 <Section title={isGame ? 'Starting pitcher' : 'Pitcher'}>
                     <PitcherPicker
+                        sport={setup.sport}
                         selectedId={setup.startingPitcherId}
                         onSelect={(pitcher) => applyChoices({ startingPitcherId: pitcher?.id ?? null })}
                         restContext={restContext}

@@ -156,10 +156,34 @@ describe('a tryout', () => {
         await timePitch(500);
         await pressKeys('strike ball');
 
-        await pressControls('Menu', /^Change pitcher/, 'Theo Park', 'Confirm change');
+        await pressControls('Pitcher', 'Theo Park');
 
         expect(screen.getByLabelText('Theo Park, 0 of 20 pitches, 20 left.')).toBeVisible();
         expect(screen.getByLabelText('Max mph: –')).toBeVisible();
+    });
+
+    it('puts a new pitcher in as soon as they are saved', async () => {
+        await openBullpen('strike', null, PREMIUM);
+        await pressControls('Pitcher', 'Add pitcher');
+        await typeText('Name', 'Ava Kim');
+        await pressControls('Save');
+
+        expect(screen.getByLabelText('Ava Kim, 0 pitches.')).toBeVisible();
+    });
+
+    it('shows the count of each pitcher who has thrown', async () => {
+        await openBullpen('strike ball pitcher:home:theo', null, PREMIUM);
+        await pressControls('Pitcher');
+
+        expect(getControl('Eli Navarro · 2')).toBeVisible();
+        expect(getControl('Theo Park')).toBeChecked();
+    });
+
+    it('adds nothing to undo when the active pitcher is chosen again', async () => {
+        await openBullpen();
+        await pressControls('Pitcher', 'Eli Navarro');
+
+        expect(getControl('Undo')).toBeDisabled();
     });
 
     it('compares the pitchers in one table of the Report', async () => {

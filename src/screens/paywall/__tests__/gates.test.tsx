@@ -10,7 +10,7 @@ import {
     typeText,
 } from '@test/app';
 import { buildFinalGame, buildLiveGame } from '@test/builders';
-import { openLiveGame } from '@test/liveGame';
+import { openLiveGame, TWO_PITCHERS } from '@test/liveGame';
 import { PREMIUM, type TestServices } from '@test/testServices';
 
 const ELI_STARTS = { startingPitcherId: 'eli' };
@@ -82,6 +82,15 @@ describe('a second pitcher', () => {
         await buyPremium();
 
         expect(getControl(/^Theo Park, 0 pitches/)).toBeVisible();
+    });
+
+    it('enters a bullpen after a purchase', async () => {
+        const bullpen = buildLiveGame('ball', { id: 'live', kind: 'bullpen', ...ELI_STARTS });
+        await launchApp({ pitchers: TWO_PITCHERS, games: [bullpen] }, '/bullpen/live');
+        await pressControls('Pitcher', 'Theo Park, Premium');
+        await buyPremium();
+
+        expect(screen.getByLabelText('Theo Park, 0 pitches.')).toBeVisible();
     });
 });
 

@@ -3,6 +3,7 @@ import {
     buildBaseballOuting,
     buildLiveOuting,
     buildPitchScript,
+    buildSoftballOuting,
     getLocalInstant,
     MONDAY,
     PITCH_SMART_PITCHER,
@@ -15,6 +16,15 @@ function openPitchers(now: string, pitcher = PITCH_SMART_PITCHER) {
     jest.useFakeTimers({ now: new Date(now) });
     return launchApp({ pitchers: [pitcher], games: [buildBaseballOuting(50, MONDAY)] }, '/pitchers');
 }
+
+describe('the pitcher form in Pitchers', () => {
+    it('defaults to the softball rule set after a softball game', async () => {
+        await launchApp({ games: [buildSoftballOuting(1, MONDAY)] }, '/pitchers');
+        await pressControls('Add pitcher', '9–10');
+
+        expect(getControl('Little League softball')).toBeChecked();
+    });
+});
 
 describe('the rest status in Pitchers', () => {
     it('turns Ready at midnight', async () => {

@@ -37,6 +37,20 @@ describe('the inline pitcher form', () => {
         expect(getControl('Pitch Smart')).toBeChecked();
     });
 
+    it('defaults to the softball rule set in a softball game', async () => {
+        await launchApp({}, '/game/new');
+        await pressControls('Softball', 'Add pitcher', '9–10');
+
+        expect(getControl('Little League softball')).toBeChecked();
+    });
+
+    it('keeps a chosen rule set when the age changes', async () => {
+        await launchApp({}, '/game/new');
+        await pressControls('Add pitcher', '9–10', 'Little League softball', '11–12');
+
+        expect(getControl('Little League softball')).toBeChecked();
+    });
+
     it('returns to Pitch Smart for an age that the rule set does not cover', async () => {
         await launchApp({}, '/game/new');
         await pressControls('Add pitcher', '15–16', 'Little League baseball', '17–18');
@@ -52,6 +66,33 @@ describe('the inline pitcher form', () => {
 
         expect(screen.getByLabelText('Pitch limit')).toHaveDisplayValue('75');
         expect(screen.getByText('Little League baseball, ages 9–10')).toBeVisible();
+    });
+});
+
+describe('a rule set for the other sport', () => {
+    it('is pointed out when the pitcher is chosen', async () => {
+        await openNewGame();
+        await pressControls('Softball', 'Theo Park');
+
+        expect(screen.getByText('Theo Park has baseball rest rules, which don’t count softball games.')).toBeVisible();
+    });
+
+    it.each([
+        ['Baseball', 'Theo Park'],
+        ['Softball', 'Sam Ortiz'],
+    ])('is not mentioned in %s for %s', async (sport, name) => {
+        await openNewGame();
+        await pressControls(sport, name);
+
+        expect(screen.queryByText(/rest rules/)).toBeNull();
+    });
+});
+
+describe('the second softball game of a day', () => {
+    it('says how many innings the starter has left', async () => {
+        await launchApp({ pitchers: [SOFTBALL_PITCHER], games: [buildSoftballOuting(7, SUNDAY)] }, '/game/new');
+
+        expect(screen.getByText(/^7 innings today.*Can pitch 5 more today/)).toBeVisible();
     });
 });
 

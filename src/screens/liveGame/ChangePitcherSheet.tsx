@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
+import { ActionButton } from '@/components/common/ActionButton';
+import { Section } from '@/components/common/Section';
+import { BottomSheet } from '@/components/overlays/BottomSheet';
+import { PitcherPicker } from '@/components/pitchers/PitcherPicker';
+import { PitchingForControl } from '@/components/pitchers/PitchingForControl';
+import { RestWarning } from '@/components/pitchers/RestWarning';
 import type { FeatureRequest } from '@/domain/freeTier';
 import { getFollowedSide } from '@/domain/moundStatus';
 import type { GameRecord, PitchingFor } from '@/domain/types';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { scorePlay } from '@/state/games/gameThunks';
 import { useAppDispatch } from '@/state/hooks';
-
-import { ActionButton } from '../common/ActionButton';
-import { Section } from '../common/Section';
-import { BottomSheet } from '../overlays/BottomSheet';
-import { PitcherPicker } from '../pitchers/PitcherPicker';
-import { PitchingForControl } from '../pitchers/PitchingForControl';
-import { RestWarning } from '../pitchers/RestWarning';
 
 interface ChangePitcherSheetProps {
     record: GameRecord;
@@ -45,7 +44,7 @@ export function ChangePitcherSheet({ record, onClose }: ChangePitcherSheetProps)
         onClose();
     }
 
-    const restContext = game.kind === 'game' ? { sport: game.sport, record } : undefined;
+    const restContext = { sport: game.sport, record };
     const request = createRequest(pitcherId);
     return (
         <BottomSheet
@@ -62,9 +61,10 @@ export function ChangePitcherSheet({ record, onClose }: ChangePitcherSheetProps)
                 </>
             }
         >
-            {game.kind === 'game' && <PitchingForControl teams={game} value={pitchingFor} onChange={setPitchingFor} />}
+            <PitchingForControl teams={game} value={pitchingFor} onChange={setPitchingFor} />
             <Section title="Pitcher">
                 <PitcherPicker
+                    sport={game.sport}
                     selectedId={pitcherId}
                     onSelect={(pitcher) => setChoice({ pitcherId: pitcher?.id ?? null })}
                     hasNoPitcherOption
