@@ -36,7 +36,9 @@ export function splitIntoOutings(pitches: Pitch[]): Outing[] {
             return;
         }
         outing.pitchCount += 1;
-        if (pitch.batterIndex !== previous.batterIndex) outing.lastBatterPitchNumber = outing.pitchCount;
+        // A ball in play that was added as a correction ends its at-bat without a new `batterIndex`.
+        if (pitch.batterIndex !== previous.batterIndex || previous.result === 'inPlay')
+            outing.lastBatterPitchNumber = outing.pitchCount;
         // A score edit can return the game to a half-inning that is already counted.
         outing.inningCount = halfInnings.add(halfInning).size;
     });

@@ -91,7 +91,7 @@ export function applyPlay(record: GameRecord, play: Play, metadata: InputMetadat
             return commitChange(record, startNextHalf(state));
         case 'changePitcher': {
             const nextState = assignPitcher(state, play.pitchingFor, play.pitcherId);
-            // A waiting speed was measured on the pitcher who is leaving.
+            // A pending speed was measured on the pitcher who is leaving.
             const pendingSpeed = getActivePitcherId(nextState) === getActivePitcherId(state) ? state.pendingSpeed : null;
             return commitChange(record, { ...nextState, pendingSpeed });
         }

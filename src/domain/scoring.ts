@@ -1,5 +1,5 @@
 import { getBattingSide, getOppositeSide, type Score } from './sides';
-import type { GameState, InningRuns, PitchingFor, PitchInput, PitchOutcome, Side } from './types';
+import type { GameState, InningRuns, PitchingFor, PitchInput, PitchOutcome, Side, SpeedMeasurement } from './types';
 
 export const MAX_BALLS = 3;
 export const MAX_STRIKES = 2;
@@ -17,6 +17,11 @@ export function startNextBatter(state: GameState): GameState {
     return { ...state, balls: 0, strikes: 0, batterIndex: state.batterIndex + 1, isHalfStarted: true };
 }
 
+/** A pending speed was measured on the active pitcher, so it must not pass to another one. */
+function getPendingSpeedAfterSideChange({ activePitcherIds: { home, away }, pendingSpeed }: GameState): SpeedMeasurement | null {
+    return home !== null && home === away ? pendingSpeed : null;
+}
+
 export function startNextHalf(state: GameState): GameState {
     return {
         ...startNextBatter(state),
@@ -25,6 +30,7 @@ export function startNextHalf(state: GameState): GameState {
         outs: 0,
         isHalfStarted: false,
         isEndOfferDeclined: false,
+        pendingSpeed: getPendingSpeedAfterSideChange(state),
     };
 }
 
@@ -94,6 +100,7 @@ export function applyRun(state: GameState): GameState {
 
 export function applyScoreEdit(state: GameState, { inning, half, balls, strikes, outs, runsByInning }: ScoreEdit): GameState {
     const isSameHalf = inning === state.inning && half === state.half;
+    const isCountReset = balls + strikes === 0 && state.balls + state.strikes > 0;
     const editedState = {
         ...state,
         inning,
@@ -101,7 +108,8 @@ export function applyScoreEdit(state: GameState, { inning, half, balls, strikes,
         balls,
         strikes,
         outs,
-        batterIndex: isSameHalf ? state.batterIndex : state.batterIndex + 1,
+        pendingSpeed: half === state.half ? state.pendingSpeed : getPendingSpeedAfterSideChange(state),
+        batterIndex: isSameHalf && !isCountReset ? state.batterIndex : state.batterIndex + 1,
         isHalfStarted: (isSameHalf && state.isHalfStarted) || balls + strikes + outs > 0,
         isEndOfferDeclined: isSameHalf && state.isEndOfferDeclined,
     };

@@ -45,11 +45,15 @@ describe('pitching lines', () => {
     });
 });
 
-describe('a waiting speed', () => {
+describe('a pending speed', () => {
     const record = applyPlays(buildLiveGame('', { startingPitcherId: 'eli' }), [{ type: 'saveSpeed', measurement: TIMED_SPEED }]);
 
     it('does not pass to the next pitcher', () => {
         expect(applyScript(record, 'pitcher:home:theo ball').pitches[0].speedKph).toBeNull();
+    });
+
+    it('does not pass to the other team’s pitcher', () => {
+        expect(applyScript(record, 'out out out ball').pitches[0].speedKph).toBeNull();
     });
 
     it('stays through a change for the batting team', () => {

@@ -96,8 +96,12 @@ export function getOutingGuidance(
             ? getInningGuidance(rule, record, progress, earlierCount)
             : getPitchGuidance(rule, record, progress, earlierCount, hasLoadOnPreviousDay(loads, date));
 
-    // The advice must not promise a shorter rest than an earlier outing already requires.
     const unfinishedRest = findUnfinishedRest(rule, outings, date);
-    if (!unfinishedRest || unfinishedRest.eligibleDate < addLocalDays(date, guidance.restDays + 1)) return guidance;
-    return { ...guidance, advice: `should rest until ${formatLocalDate(unfinishedRest.eligibleDate, 'EEE')}` };
+    if (!unfinishedRest) return guidance;
+    // Once today's load needs a longer rest, the earlier outing's date would promise too short a one.
+    const isDateOutdated = unfinishedRest.eligibleDate < addLocalDays(date, guidance.restDays + 1);
+    const advice = isDateOutdated
+        ? 'should be resting today'
+        : `should rest until ${formatLocalDate(unfinishedRest.eligibleDate, 'EEE')}`;
+    return { ...guidance, advice };
 }

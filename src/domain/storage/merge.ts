@@ -11,11 +11,18 @@ export function getNextUpdatedAt(updatedAt: IsoDateTime, at: IsoDateTime): IsoDa
     return at > updatedAt ? at : new Date(Date.parse(updatedAt) + 1).toISOString();
 }
 
-/** Merges by id. The copy of a pitcher that was updated later is kept. Returns `current` itself when nothing changes. */
+/** Takes the copy that was updated later, with the external outings of both, because a lost outing shortens a rest. */
+function mergePitchers(current: Pitcher, incoming: Pitcher): Pitcher {
+    const [newer, older] = isNewer(incoming, current) ? [incoming, current] : [current, incoming];
+    const missingOutings = older.externalOutings.filter(({ id }) => !newer.externalOutings.some((outing) => outing.id === id));
+    return missingOutings.length === 0 ? newer : { ...newer, externalOutings: [...newer.externalOutings, ...missingOutings] };
+}
+
+/** Merges by id. Returns `current` itself when nothing changes. */
 export function mergeRosters(current: Pitcher[], incoming: Pitcher[]): Pitcher[] {
     const pitchersById = new Map(current.map((pitcher) => [pitcher.id, pitcher]));
     for (const pitcher of incoming) {
-        if (isNewer(pitcher, pitchersById.get(pitcher.id))) pitchersById.set(pitcher.id, pitcher);
+        pitchersById.set(pitcher.id, mergePitchers(pitchersById.get(pitcher.id) ?? pitcher, pitcher));
     }
     const merged = [...pitchersById.values()];
     return merged.every((pitcher, index) => pitcher === current[index]) ? current : merged;

@@ -8,7 +8,7 @@ import {
     unpackGame,
     type BackupHeader,
 } from '@/domain/storage/backupFormat';
-import { isNewer, mergeRadarSessions } from '@/domain/storage/merge';
+import { isNewer, mergeRadarSessions, mergeRosters } from '@/domain/storage/merge';
 import type { GameRecord } from '@/domain/types';
 import type { PickedFile, TextFile } from '@/services/types';
 
@@ -95,7 +95,9 @@ export function previewImport(backup: Backup, onProgress: ProgressListener): App
         const pitchersById = selectPitchersById(state);
         const radarEntries = selectRadarEntries(state);
         const records = selectRecordsToImport(state, backup.records);
-        const pitchers = backup.pitchers.filter((pitcher) => isNewer(pitcher, pitchersById[pitcher.id]));
+        const pitchers = mergeRosters(selectPitchers(state), backup.pitchers).filter(
+            (pitcher) => pitcher !== pitchersById[pitcher.id],
+        );
         const updatedGameCount = records.filter(({ game }) => selectIsGameReadable(state, game.id)).length;
         const updatedPitcherCount = pitchers.filter((pitcher) => pitchersById[pitcher.id]).length;
         return {

@@ -80,6 +80,10 @@ describe('the strip under Pitch Smart, ages 11-12', () => {
         expect(getStatus(0, [buildBaseballOuting(30, MONDAY, { kind: 'bullpen' })]).pitchLimit).toBe(85);
     });
 
+    it('names no threshold on a pitcher’s only rest day', () => {
+        expect(getStatus(1, [buildBaseballOuting(30, SUNDAY)]).limitText).toBe('84 left · should be resting today');
+    });
+
     it('offers no rest-free tier on a second consecutive day', () => {
         expect(getStatus(5, [buildBaseballOuting(10, SUNDAY)]).limitText).toBe('80 left · stop at 35 for 1 day’s rest');
     });
