@@ -1,4 +1,5 @@
-import { addGame, createLiveGame, createVelocityHistory, FREE_SEASON, LONG_FINAL, SEASON, TRYOUT, type Scene } from './sceneData';
+import { createScrollStep, type Scene, type Step } from './scene';
+import { addGame, createLiveGame, createVelocityHistory, FREE_SEASON, LONG_FINAL, SEASON, SOFTBALL_DAY, TRYOUT } from './sceneData';
 
 const REPORT_URL = '/report/sample-game-0';
 const PITCHER_URL = '/pitcher/sample-pitcher-0';
@@ -10,16 +11,6 @@ const BACKUP_WITH_PITCHERS = JSON.stringify({
     radar: [],
     games: [],
 });
-
-type Step = NonNullable<Scene['steps']>[number];
-
-function createScrollStep(text: string | RegExp): Step {
-    return (app) =>
-        app
-            .getVisibleText(text)
-            .first()
-            .evaluate((element) => element.setAttribute('data-scroll-anchor', ''));
-}
 
 function createLoadBackupStep(content: string): Step {
     return async (app) => {
@@ -40,6 +31,7 @@ export const APP_SCENES: Record<string, Scene> = {
     'home-empty': { url: '/' },
     home: { url: '/', data: addGame(SEASON, createLiveGame(62)) },
     'home-unreadable': { url: '/', data: LONG_FINAL, rawEntries: { 'game:damaged': '{' } },
+    'home-delete-damaged': { url: '/', rawEntries: { 'game:damaged': '{' }, steps: ['Delete 1 damaged game'] },
 
     'setup-free': { url: '/game/new' },
     setup: { url: '/game/new', data: SEASON },
@@ -47,9 +39,11 @@ export const APP_SCENES: Record<string, Scene> = {
     'setup-errors-locked': {
         url: '/game/new',
         data: { games: FREE_SEASON.games },
-        steps: [(app) => app.fillField('Innings', '13'), 'Start'],
+        steps: [(app) => app.fillField('Innings', '13'), 'Start', createScrollStep(/^Enter a whole/)],
     },
     'setup-team': { url: '/game/new', data: SEASON, steps: [/^Home team/] },
+    'setup-rule-mismatch': { url: '/game/new', data: SEASON, steps: ['Softball', /^June/, createScrollStep(/rest rules/)] },
+    'setup-doubleheader': { url: '/game/new', data: SOFTBALL_DAY },
     'setup-bullpen': { url: '/bullpen/new', data: SEASON },
 
     report: { url: REPORT_URL, data: SEASON },
@@ -58,13 +52,27 @@ export const APP_SCENES: Record<string, Scene> = {
     'report-tryout': { url: '/report/tryout', data: addGame(SEASON, TRYOUT) },
     'report-menu': { url: REPORT_URL, data: SEASON, steps: ['More actions'] },
     'report-delete': { url: REPORT_URL, data: SEASON, steps: ['Delete'] },
+    'report-loading': {
+        url: REPORT_URL,
+        data: SEASON,
+        initScript: () => {
+            const { getItem } = Storage.prototype;
+            Object.assign(Storage.prototype, {
+                getItem(this: Storage, key: string) {
+                    return key === 'game:sample-game-0' ? new Promise(() => undefined) : getItem.call(this, key);
+                },
+            });
+        },
+    },
     'report-unreadable': { url: REPORT_URL, data: SEASON, rawEntries: { 'game:sample-game-0': '{' } },
     'report-missing': { url: '/report/missing' },
 
     'history-empty': { url: '/history' },
+    'history-unreadable': { url: '/history', rawEntries: { 'game:damaged': '{' } },
     history: { url: '/history', data: SEASON },
 
     'pitchers-empty': { url: '/pitchers' },
+    'pitchers-unreadable': { url: '/pitchers', rawEntries: { pitchers: '{' } },
     pitchers: { url: '/pitchers', data: SEASON },
     'pitchers-longest': { url: '/pitchers', data: LONG_FINAL },
     'pitchers-add-error': { url: '/pitchers', steps: ['Add pitcher', '11–12', 'Save'] },
@@ -80,6 +88,13 @@ export const APP_SCENES: Record<string, Scene> = {
     'pitcher-empty': { url: '/pitcher/sample-pitcher-4', data: { ...SEASON, games: [] } },
     'pitcher-longest': { url: '/pitcher/long', data: LONG_FINAL },
     'pitcher-outing': { url: PITCHER_URL, data: SEASON, steps: [/^Add an outing/] },
+    'pitcher-outing-delete': {
+        url: PITCHER_URL,
+        data: SEASON,
+        steps: [/^Add an outing/, (app) => app.fillField('Pitches', '40'), 'Save', /^Delete 40/],
+    },
+    'pitcher-softball': { url: '/pitcher/softball', data: SOFTBALL_DAY },
+    'pitcher-softball-outing': { url: '/pitcher/softball', data: SOFTBALL_DAY, steps: [/^Add an outing/] },
     'pitcher-edit': { url: PITCHER_URL, data: SEASON, steps: ['Edit pitcher'] },
     'pitcher-delete': { url: PITCHER_URL, data: SEASON, steps: ['Edit pitcher', 'Delete'] },
     'pitcher-missing': { url: '/pitcher/missing' },
@@ -101,6 +116,8 @@ export const APP_SCENES: Record<string, Scene> = {
     paywall: { url: '/paywall' },
     'paywall-second-pitcher': { url: '/paywall?feature=multiplePitchers' },
     'paywall-loading': { url: '/paywall?billing=slow' },
+    'paywall-buying': { url: '/paywall', droppedTimeoutMs: 400, steps: [/^Buy/] },
+    'paywall-success': { url: '/paywall', droppedTimeoutMs: 1200, steps: [/^Buy/, (app) => app.getControl('Continue').waitFor()] },
     'paywall-unavailable': { url: '/paywall?billing=unreachable' },
     'paywall-pending': { url: '/paywall?billing=pending', steps: [/^Buy/, (app) => app.getVisibleText(/^Waiting/).waitFor()] },
     'paywall-nothing-to-restore': { url: '/paywall', steps: ['Restore'] },

@@ -32,7 +32,16 @@ function enlargeText(page: Page) {
     );
 }
 
+function dropTimeouts(page: Page, droppedTimeoutMs: number) {
+    return page.addInitScript((droppedMs) => {
+        const setRealTimeout = window.setTimeout;
+        window.setTimeout = (handler, delayMs, ...args) => (delayMs === droppedMs ? 0 : setRealTimeout(handler, delayMs, ...args));
+    }, droppedTimeoutMs);
+}
+
 async function saveScreenshot(page: Page, sceneName: string, fileName: string) {
+    // A color transition starts only in the frame after a change of theme.
+    await page.evaluate(() => new Promise((onFrame) => requestAnimationFrame(() => requestAnimationFrame(onFrame))));
     await page.waitForTimeout(SETTLE_MS);
     await page.evaluate(() => document.querySelector('[data-scroll-anchor]')?.parentElement?.scrollIntoView());
     await page.screenshot({ path: resolve(REPO_ROOT, 'screenshots', sceneName, `${fileName}.png`) });
@@ -40,7 +49,10 @@ async function saveScreenshot(page: Page, sceneName: string, fileName: string) {
 
 test.use({ expectedError: 'Float64Array is not a constructor' });
 
-for (const [name, { url, data, rawEntries, initScript, steps = [] }] of Object.entries({ ...APP_SCENES, ...GAME_SCENES })) {
+for (const [name, { url, data, rawEntries, initScript, droppedTimeoutMs, steps = [] }] of Object.entries({
+    ...APP_SCENES,
+    ...GAME_SCENES,
+})) {
     test(name, async ({ app, page }) => {
         await page.addInitScript((offsetMs) => {
             // Shifts the date only. Playwright's clock would also replace the timers that animations run on.
@@ -50,6 +62,7 @@ for (const [name, { url, data, rawEntries, initScript, steps = [] }] of Object.e
             });
         }, NOW.getTime() - Date.now());
         if (initScript) await page.addInitScript(initScript);
+        if (droppedTimeoutMs) await dropTimeouts(page, droppedTimeoutMs);
         await app.launchApp(url, data, rawEntries);
         for (const step of steps) await (typeof step === 'function' ? step(app) : app.tapControls(step));
 

@@ -6,22 +6,12 @@ import { finalizeGame } from '@/domain/gameLifecycle';
 import type { Play } from '@/domain/plays';
 import { measureTimedSpeed, parseManualSpeed } from '@/domain/radar';
 import type { GameRecord, GameSetup, RadarEntry } from '@/domain/types';
+import { getDefaultSetup } from '@/state/games/setupDefaults';
 import { applyPlays, applyScript, buildLiveGame, buildPitcher } from '@test/builders';
 
 import { createFakeEntitlement } from '../../dev/fakeBilling';
 import { createSampleGame, createSampleRoster, createSampleSetup, YOUTH_DISTANCE_M } from '../../dev/sample/sampleData';
 import type { StoredData } from '../../dev/sample/storedDocuments';
-import type { AppDriver } from '../support/fixtures';
-
-export interface Scene {
-    url: string;
-    data?: StoredData;
-    rawEntries?: Record<string, string>;
-    /** Runs in the page before the app starts. */
-    initScript?: () => void;
-    /** Each step is the name of a control to tap, or a function. */
-    steps?: (string | RegExp | ((app: AppDriver) => Promise<unknown>))[];
-}
 
 /** A Sunday morning in the time zone of the Playwright config. */
 export const NOW = new Date('2027-05-09T16:30:00.000Z');
@@ -71,6 +61,21 @@ export const TRYOUT = createSampleGame(1, NOW, randomUUID, {
     relieverIds: pitchers.slice(2).map(({ id }) => id),
     pitchesPerPitcher: 15,
 });
+
+/** The first game of a softball doubleheader, with seven innings by one pitcher. */
+export const SOFTBALL_DAY: StoredData = {
+    pitchers: [buildPitcher({ id: 'softball', name: 'Ava Kim', armCare: { ruleSet: 'littleLeagueSoftball', ageGroup: '11-12' } })],
+    games: [
+        finalizeGame(
+            buildLiveGame(`${HALF} out run endHalf `.repeat(7), {
+                ...getDefaultSetup('game', 'softball'),
+                startingPitcherId: 'softball',
+                startedAt: STARTED_AT.toISOString(),
+            }),
+            NOW.toISOString(),
+        ),
+    ],
+};
 
 /** Bullpens of the sample pitcher without arm care, with a speed on every pitch. Every third bullpen has typed speeds. */
 export function createVelocityHistory(outingCount: number, pitchesPerOuting: number): StoredData {
