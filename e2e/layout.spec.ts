@@ -76,6 +76,24 @@ const PANE_TEST_IDS = {
 };
 
 for (const device of [...TABLETS, ...PHONES.filter(({ width, height }) => width > height)]) {
+    test(`the save warning is clear of the pitch count at ${formatDevice(device)}`, async ({ app, page }) => {
+        await emulateDevice(page, app.session, device);
+        await app.launchApp('/game/live', { games });
+        await app.failStorageWrites();
+        await app.tapKeys('ball');
+
+        const warning = await getEdges(page.getByRole('alert'));
+
+        expect(warning.right).toBeLessThan((await getEdges(page.getByTestId('pitcher-strip'))).left);
+    });
+
+    test(`New game shows its last field without scrolling at ${formatDevice(device)}`, async ({ app, page }) => {
+        await emulateDevice(page, app.session, device);
+        await app.launchApp('/game/new');
+
+        await expect(app.getVisibleText('Pitching distance')).toBeInViewport({ ratio: 1 });
+    });
+
     for (const [url, [displayId, controlId]] of Object.entries(PANE_TEST_IDS)) {
         test(`${url} has panes side by side at ${formatDevice(device)}`, async ({ app, page }) => {
             await emulateDevice(page, app.session, device);

@@ -62,6 +62,6 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: RADII.control },
     segment: { justifyContent: 'center', paddingHorizontal: 10, paddingVertical: 4 },
-    stretched: { flex: 1, paddingHorizontal: 6 },
+    stretched: { flex: 1, paddingHorizontal: 4 },
     thumb: { position: 'absolute', top: 3, right: 3, bottom: 3, left: 3, borderRadius: RADII.control - 3 },
 });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: SCREEN_PADDING },
     landscape: { flexDirection: 'row' },
     iconCircle: { padding: 24, borderRadius: RADII.pill },
-    text: { maxWidth: 320, gap: 8 },
+    text: { maxWidth: 344, flexShrink: 1, gap: 8 },
 });

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     input: {
         ...TEXT_VARIANTS.numeral,
-        width: 52,
+        width: 58,
         minWidth: 28,
         height: MIN_TARGET_SIZE,
         flexShrink: 1,

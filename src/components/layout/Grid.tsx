@@ -15,9 +15,10 @@ export function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][
     return Array.from({ length: rowCount }, (_value, index) => items.slice(index * columnCount, (index + 1) * columnCount));
 }
 
-/** One column on a portrait phone, and two elsewhere. */
-export function Grid({ children }: PropsWithChildren): ReactElement {
-    const width = `${100 / useColumnCount()}%` as const;
+/** Without `columnCount`, one column on a portrait phone and two elsewhere. */
+export function Grid({ columnCount, children }: PropsWithChildren<{ columnCount?: number }>): ReactElement {
+    const defaultColumnCount = useColumnCount();
+    const width = `${100 / (columnCount ?? defaultColumnCount)}%` as const;
     return (
         <View style={styles.grid}>
             {Children.map(children, (child) => child && <View style={[styles.cell, { width }]}>{child}</View>)}

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '@/hooks/useLayout';
 import { COLUMN_WIDTH, RADII, SCREEN_PADDING } from '@/styles/metrics';
 import { palette } from '@/styles/palette';
 import { useColors } from '@/styles/theme';
@@ -33,6 +34,7 @@ const CLOSE_VELOCITY = 600;
 export function SheetPanel({ title, onClose, footer, isScrollable = true, children }: SheetPanelProps): ReactElement {
     const colors = useColors();
     const insets = useSafeAreaInsets();
+    const { width } = useLayout();
     const offset = useSharedValue(ENTRY_OFFSET);
     const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
     useEffect(() => offset.set(withTiming(0, ANIMATION)), [offset]);
@@ -65,7 +67,7 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, childr
                 role="dialog"
                 aria-label={title}
                 onAccessibilityEscape={onClose}
-                style={[styles.panel, panelStyle, offsetStyle]}
+                style={[styles.panel, width > COLUMN_WIDTH && styles.sideBorders, panelStyle, offsetStyle]}
             >
                 <GestureDetector gesture={swipeGesture}>
                     <View collapsable={false}>
@@ -108,6 +110,7 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: RADII.sheet,
         borderTopRightRadius: RADII.sheet,
     },
+    sideBorders: { borderLeftWidth: 1, borderRightWidth: 1 },
     handle: { width: 36, height: 4, alignSelf: 'center', marginTop: 8, borderRadius: 2, backgroundColor: palette.slate400 },
     titleRow: { paddingLeft: SCREEN_PADDING, paddingRight: 8 },
     title: { flex: 1 },

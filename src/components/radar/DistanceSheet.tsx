@@ -11,6 +11,7 @@ import { ChipGroup, ChoiceChip } from '../common/ChoiceChip';
 import { Section } from '../common/Section';
 import { createOptions } from '../common/SegmentedControl';
 import { TextField } from '../forms/TextField';
+import { Grid } from '../layout/Grid';
 import { BottomSheet } from '../overlays/BottomSheet';
 
 interface DistanceSheetProps {
@@ -40,20 +41,22 @@ export function DistanceSheet({ distanceM, onChange, onClose, children }: Distan
             footer={<ActionButton label="Done" onPress={saveTypedDistance} />}
         >
             {children}
-            {createOptions(SPORT_LABELS).map(({ value: sport, label }) => (
-                <Section key={sport} title={label}>
-                    <ChipGroup>
-                        {DISTANCE_PRESETS_M[sport].map((presetM) => (
-                            <ChoiceChip
-                                key={presetM}
-                                label={formatDistance(presetM, unit)}
-                                isSelected={presetM === distanceM}
-                                onPress={() => selectDistance(presetM)}
-                            />
-                        ))}
-                    </ChipGroup>
-                </Section>
-            ))}
+            <Grid>
+                {createOptions(SPORT_LABELS).map(({ value: sport, label }) => (
+                    <Section key={sport} title={label}>
+                        <ChipGroup>
+                            {DISTANCE_PRESETS_M[sport].map((presetM) => (
+                                <ChoiceChip
+                                    key={presetM}
+                                    label={formatDistance(presetM, unit)}
+                                    isSelected={presetM === distanceM}
+                                    onPress={() => selectDistance(presetM)}
+                                />
+                            ))}
+                        </ChipGroup>
+                    </Section>
+                ))}
+            </Grid>
             <TextField
                 control={control}
                 name="distanceText"

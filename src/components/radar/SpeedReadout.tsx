@@ -21,7 +21,7 @@ export function SpeedReadout({ reading, isSaved, digitSize }: SpeedReadoutProps)
     return (
         <View accessible style={styles.readout}>
             <AppText variant="numeral" size={digitSize} tone={isSaved ? 'chartMark' : 'text'} testID="radar-speed">
-                {reading?.speedKph ? formatSpeedDigits(reading.speedKph, unit) : '––.–'}
+                {reading?.speedKph ? formatSpeedDigits(reading.speedKph, unit) : '0.0'}
             </AppText>
             <AppText variant="label" size={14} tone="accent">
                 {reading && isSaved ? `Last speed, ${unit}` : unit}

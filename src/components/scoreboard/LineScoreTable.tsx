@@ -77,7 +77,10 @@ export const LineScoreTable = memo(function LineScoreTable({
 }: LineScoreTableProps): ReactElement {
     const scrollRef = useRef<ScrollView>(null);
     const [viewport, handleLayout] = useMeasuredSize({ width: Infinity, height: 0 });
-    const columnWidth = 21 * scale * useLayout().fontScale;
+    const minColumnWidth = 21 * scale * useLayout().fontScale;
+    const visibleCount = Math.max(1, Math.floor(viewport.width / minColumnWidth));
+    // Scrolling columns fill the viewport exactly, so that none is cut at its edge.
+    const columnWidth = lineScore.innings.length > visibleCount ? viewport.width / visibleCount : minColumnWidth;
     const scrollToCurrentInning = useCallback(() => {
         const x = Math.max(0, ((currentInning ?? 0) + 1) * columnWidth - viewport.width);
         scrollRef.current?.scrollTo({ x, animated: false });

@@ -1,6 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
+import { FONT_FAMILIES } from '@/styles/typography';
+
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { formatSpokenText } from './spokenText';
@@ -20,15 +23,25 @@ interface StatTilesProps extends TileStyle {
     stats: Stat[];
 }
 
+/** Above this text scale, a row of labels fits a small phone only in the condensed font. Yoga would break them mid-word. */
+const MAX_REGULAR_FONT_SCALE = 1.1;
+
+const StatLabel = memo(function StatLabel({ label, color }: { label: string; color?: string }): ReactElement {
+    const isCondensed = useLayout().fontScale > MAX_REGULAR_FONT_SCALE;
+    return (
+        <AppText variant="label" tone="muted" color={color} isCentered style={isCondensed && styles.condensed}>
+            {label}
+        </AppText>
+    );
+});
+
 const StatTile = memo(function StatTile({ label, value, valueSize, color }: Stat & TileStyle): ReactElement {
     return (
         <View accessible aria-label={formatSpokenText(`${label}: ${value}`)} style={styles.tile}>
             <AppText variant="numeral" size={valueSize} color={color} numberOfLines={1}>
                 {value}
             </AppText>
-            <AppText variant="label" tone="muted" color={color} isCentered>
-                {label}
-            </AppText>
+            <StatLabel label={label} color={color} />
         </View>
     );
 });
@@ -54,5 +67,6 @@ export function StatCard({ stats }: Pick<StatTilesProps, 'stats'>): ReactElement
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 4 },
     tile: { minWidth: 32, flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+    condensed: { fontFamily: FONT_FAMILIES.condensedSemiBold },
     card: { paddingHorizontal: 8, paddingVertical: 8 },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { CardPlaceholder } from '@/components/common/CardPlaceholder';
 import { ListDivider } from '@/components/common/RowGroup';
 import { PITCH_ROW_HEIGHT, PitchRow } from '@/components/games/PitchRow';
 import type { Pitch } from '@/domain/types';
@@ -23,11 +23,9 @@ export function RecentPitches({ pitches }: RecentPitchesProps): ReactElement {
     const [size, handleLayout] = useMeasuredSize({ width: 0, height: getRecentPitchesHeight(3) });
     const rowCount = Math.max(1, Math.floor(size.height / ROW_STRIDE));
     return (
-        <Card onLayout={handleLayout} style={[styles.card, pitches.length === 0 && styles.empty]}>
+        <Card onLayout={handleLayout} style={styles.card}>
             {pitches.length === 0 && (
-                <AppText variant="caption" tone="muted" isCentered>
-                    Tap Ball or Strike. Timing is optional.
-                </AppText>
+                <CardPlaceholder icon={rowCount > 1 ? 'baseball' : undefined} message="Tap Ball or Strike. Timing is optional." />
             )}
             {pitches
                 .slice(-rowCount)
@@ -44,5 +42,4 @@ export function RecentPitches({ pitches }: RecentPitchesProps): ReactElement {
 
 const styles = StyleSheet.create({
     card: { flex: 1, gap: 0, paddingVertical: 0, overflow: 'hidden' },
-    empty: { justifyContent: 'center' },
 });

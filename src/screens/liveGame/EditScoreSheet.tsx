@@ -10,14 +10,17 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Section } from '@/components/common/Section';
 import { createOptions, SegmentedControl, type Option } from '@/components/common/SegmentedControl';
 import { StepperField } from '@/components/forms/StepperField';
+import { Grid } from '@/components/layout/Grid';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { formatOrdinal, HALF_LABELS } from '@/domain/labels';
 import { getInningRuns, MAX_BALLS, MAX_OUTS, MAX_STRIKES, sumRuns } from '@/domain/scoring';
 import { getTeamName, getTeamRuns, SIDES } from '@/domain/sides';
 import { parseInteger } from '@/domain/textInput';
 import type { GameRecord, GameState, Side } from '@/domain/types';
+import { useLayout } from '@/hooks/useLayout';
 import { scorePlay } from '@/state/games/gameThunks';
 import { useAppDispatch } from '@/state/hooks';
+import { COLUMN_WIDTH } from '@/styles/metrics';
 
 interface EditScoreSheetProps {
     record: GameRecord;
@@ -54,6 +57,7 @@ function getDefaultValues({ inning, half, outs, balls, strikes, runsByInning }: 
 
 export function EditScoreSheet({ record: { game, state }, onClose }: EditScoreSheetProps): ReactElement {
     const dispatch = useAppDispatch();
+    const { width } = useLayout();
     const { control, handleSubmit, formState } = useForm({ defaultValues: getDefaultValues(state) });
     const [inningText, runTexts] = useWatch({ control, name: ['inningText', 'runTexts'] });
     const inning = parseInteger(inningText, INNING_RANGE) ?? state.inning;
@@ -76,63 +80,66 @@ export function EditScoreSheet({ record: { game, state }, onClose }: EditScoreSh
             onClose={onClose}
             footer={<ActionButton label="Save" onPress={saveScore} />}
         >
-            <RowGroup>
-                <StepperField control={control} name="inningText" label="Inning" range={INNING_RANGE} />
-                {CHOICE_FIELDS.map(({ name, label, options }) => (
-                    <ListRow key={name} title={label}>
-                        <Controller
-                            control={control}
-                            name={name}
-                            render={({ field }) => (
-                                <SegmentedControl<string | number>
-                                    label={label}
-                                    options={options}
-                                    value={field.value}
-                                    onChange={field.onChange}
-                                    isCompact
-                                />
-                            )}
-                        />
-                    </ListRow>
-                ))}
-            </RowGroup>
-            <Section title="Runs by inning">
+            <Grid columnCount={width < COLUMN_WIDTH ? 1 : 2}>
                 <RowGroup>
-                    <Row style={styles.runsRow}>
-                        <AppText style={styles.inningCell} />
-                        {SIDES.map((side) => (
-                            <Fill key={side}>
-                                <AppText variant="strong" isCentered>
-                                    {getTeamName(game, side)} {getTeamRuns(sumRuns(runsByInning), side)}
-                                </AppText>
-                            </Fill>
-                        ))}
-                    </Row>
-                    {runsByInning.map((entry, index) => (
-                        <Row key={entry.inning} style={styles.runsRow}>
-                            <AppText variant="numeral" size={16} tone="muted" style={styles.inningCell}>
-                                {entry.inning}
-                            </AppText>
+                    <StepperField control={control} name="inningText" label="Inning" range={INNING_RANGE} />
+                    {CHOICE_FIELDS.map(({ name, label, options }) => (
+                        <ListRow key={name} title={label}>
+                            <Controller
+                                control={control}
+                                name={name}
+                                render={({ field }) => (
+                                    <SegmentedControl<string | number>
+                                        label={label}
+                                        options={options}
+                                        value={field.value}
+                                        onChange={field.onChange}
+                                        isCompact
+                                    />
+                                )}
+                            />
+                        </ListRow>
+                    ))}
+                </RowGroup>
+                <Section title="Runs by inning">
+                    <RowGroup>
+                        <Row style={styles.runsRow}>
+                            <AppText style={styles.inningCell} />
                             {SIDES.map((side) => (
                                 <Fill key={side}>
-                                    <StepperField
-                                        control={control}
-                                        name={`runTexts.${index}.${side}`}
-                                        label={`${getTeamName(game, side)} runs in the ${formatOrdinal(entry.inning)}`}
-                                        range={RUN_RANGE}
-                                        isLabelHidden
-                                    />
+                                    <AppText variant="strong" isCentered>
+                                        {getTeamName(game, side)} {getTeamRuns(sumRuns(runsByInning), side)}
+                                    </AppText>
                                 </Fill>
                             ))}
                         </Row>
-                    ))}
-                </RowGroup>
-            </Section>
+                        {runsByInning.map((entry, index) => (
+                            <Row key={entry.inning} style={styles.runsRow}>
+                                <AppText variant="numeral" size={16} tone="muted" style={[styles.inningCell, styles.inningNumber]}>
+                                    {entry.inning}
+                                </AppText>
+                                {SIDES.map((side) => (
+                                    <Fill key={side}>
+                                        <StepperField
+                                            control={control}
+                                            name={`runTexts.${index}.${side}`}
+                                            label={`${getTeamName(game, side)} runs in the ${formatOrdinal(entry.inning)}`}
+                                            range={RUN_RANGE}
+                                            isLabelHidden
+                                        />
+                                    </Fill>
+                                ))}
+                            </Row>
+                        ))}
+                    </RowGroup>
+                </Section>
+            </Grid>
         </BottomSheet>
     );
 }
 
 const styles = StyleSheet.create({
-    runsRow: { gap: 10, marginHorizontal: -8, paddingVertical: 8 },
+    runsRow: { alignItems: 'flex-start', gap: 10, marginHorizontal: -8, paddingVertical: 8 },
     inningCell: { minWidth: 16, textAlign: 'center' },
+    inningNumber: { paddingTop: 13 },
 });

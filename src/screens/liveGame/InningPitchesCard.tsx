@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { CardPlaceholder } from '@/components/common/CardPlaceholder';
 import { Fill } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { CountBars } from '@/components/stats/CountBars';
@@ -29,7 +30,11 @@ export function InningPitchesCard(): ReactElement {
         <Card style={styles.card}>
             <Section title="Pitches by inning" />
             <Fill onLayout={handleLayout} style={styles.chart}>
-                <CountBars bars={bars} maxHeight={size.height - BAR_TEXT_HEIGHT} minAxisCount={FULL_BAR_COUNT} />
+                {fieldingStatus.pitches.length === 0 ? (
+                    <CardPlaceholder icon="chart-bar" message="Each inning gets a bar as you count." />
+                ) : (
+                    <CountBars bars={bars} maxHeight={size.height - BAR_TEXT_HEIGHT} minAxisCount={FULL_BAR_COUNT} />
+                )}
             </Fill>
         </Card>
     );

@@ -63,11 +63,13 @@ const FEATURES: FeatureText[] = [
 ];
 
 const PAYWALL_WIDTH = 520;
+/** Below this screen height, the mark gives way to the feature list. */
+const MARK_MIN_HEIGHT = 600;
 const SUCCESS_DISPLAY_MS = 1200;
 
 export function PaywallScreen(): ReactElement {
     const params = useLocalSearchParams<{ feature?: PremiumFeature }>();
-    const { isShort, isLandscapePhone } = useLayout();
+    const { height, isShort, isLandscapePhone } = useLayout();
     const isPremium = useAppSelector(selectIsPremium);
     const [wasPremiumAtOpen] = useState(isPremium);
     const isJustUnlocked = isPremium && !wasPremiumAtOpen;
@@ -100,7 +102,7 @@ export function PaywallScreen(): ReactElement {
                 <ScrollView contentContainerStyle={styles.scrollContent}>
                     <ContentColumn style={[styles.content, isLandscapePhone && styles.sideBySide]}>
                         <View style={[styles.intro, isLandscapePhone && styles.fill]}>
-                            <BrandMark size={isShort ? 48 : 96} />
+                            {(isLandscapePhone || height >= MARK_MIN_HEIGHT) && <BrandMark size={isShort ? 48 : 96} />}
                             <AppText role="heading" variant="title" size={38} isCentered>
                                 Moundside{' '}
                                 <AppText variant="title" size={38} tone="accent">

@@ -26,6 +26,7 @@ import type { GameRecord } from '@/domain/types';
 import { useAppSelector } from '@/state/hooks';
 import { selectPitchersById } from '@/state/pitchers/pitchersSlice';
 import { selectUnit } from '@/state/settings/settingsSlice';
+import { SCREEN_PADDING } from '@/styles/metrics';
 
 import { MissedPitchSheet } from './MissedPitchSheet';
 import { PitchActionsSheet } from './PitchActionsSheet';
@@ -70,7 +71,12 @@ function PitchLog({ record }: { record: GameRecord }): ReactElement {
     // Outside the list, so that each pitcher's total stays in view during a correction.
     const filters = (
         <ContentColumn style={styles.filters}>
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                style={styles.chipScroller}
+                contentContainerStyle={styles.chips}
+            >
                 <ChoiceChip
                     label={`All · ${pitches.length}`}
                     isSelected={lineKey === null}
@@ -132,6 +138,7 @@ export function PitchLogScreen(): ReactElement {
 const styles = StyleSheet.create({
     filters: { paddingVertical: 8 },
     instructions: { paddingBottom: 12 },
-    chips: { gap: 8 },
+    chipScroller: { marginHorizontal: -SCREEN_PADDING },
+    chips: { gap: 8, paddingHorizontal: SCREEN_PADDING },
     row: { paddingVertical: 4 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { IconAction } from '@/components/common/IconAction';
 import { Section } from '@/components/common/Section';
 import { ContentColumn } from '@/components/layout/ContentColumn';
@@ -30,6 +31,17 @@ import { PitcherHero } from './PitcherHero';
 import { RestTable } from './RestTable';
 import { VelocityCard } from './VelocityCard';
 
+function NoOutingsCard({ name }: Pick<Pitcher, 'name'>): ReactElement {
+    return (
+        <Card>
+            <AppText role="heading" variant="heading">
+                Outings
+            </AppText>
+            <AppText tone="muted">None yet. Pick {name} when you start a game or a bullpen.</AppText>
+        </Card>
+    );
+}
+
 function PitcherDetail({ pitcher }: { pitcher: Pitcher }): ReactElement {
     const insets = useSafeAreaInsets();
     const summaries = useGameSummaries();
@@ -50,15 +62,11 @@ function PitcherDetail({ pitcher }: { pitcher: Pitcher }): ReactElement {
                         {hasAppearances && <OutingChartCard appearances={career.appearances} />}
                     </GridColumn>
                     <GridColumn>
-                        {hasAppearances && <CareerTable totals={career.totals} />}
+                        {hasAppearances ? <CareerTable totals={career.totals} /> : <NoOutingsCard name={pitcher.name} />}
                         {pitcher.armCare && restStatus && <RestTable profile={pitcher.armCare} rule={restStatus.rule} />}
                     </GridColumn>
                 </Grid>
-                <Section title="Outings">
-                    {!hasAppearances && (
-                        <AppText tone="muted">None yet. Pick {pitcher.name} when you start a game or a bullpen.</AppText>
-                    )}
-                </Section>
+                {hasAppearances && <Section title="Outings" />}
             </ContentColumn>
         </>
     );

@@ -81,9 +81,14 @@ export function PitchingLineCard({ line, kind, unit }: PitchingLineCardProps): R
         <Card>
             <Row>
                 <Fill style={styles.identity}>
-                    <AppText role="heading" variant="heading">
+                    <AppText role="heading" variant="heading" style={styles.name}>
                         {line.name}
                     </AppText>
+                    {kind === 'bullpen' && totals.pitchCount > 0 && (
+                        <AppText variant="caption" tone="muted">
+                            {formatStrikePercent(totals)} strikes
+                        </AppText>
+                    )}
                     {rest && <Badge label={formatEligibility(rest)} tone={rest.eligibleDate ? 'warning' : 'success'} />}
                 </Fill>
                 <View style={styles.count}>
@@ -99,7 +104,7 @@ export function PitchingLineCard({ line, kind, unit }: PitchingLineCardProps): R
             {kind === 'game' ? (
                 <GameStats line={line} unit={unit} />
             ) : (
-                <StatTiles stats={[{ label: 'Strike %', value: formatStrikePercent(totals) }, ...listSpeedStats(line, unit)]} />
+                line.speed && <StatTiles stats={listSpeedStats(line, unit)} />
             )}
         </Card>
     );
@@ -107,6 +112,7 @@ export function PitchingLineCard({ line, kind, unit }: PitchingLineCardProps): R
 
 const styles = StyleSheet.create({
     identity: { alignItems: 'flex-start', gap: 2 },
+    name: { alignSelf: 'stretch' },
     count: { alignItems: 'flex-end' },
     innings: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
     inning: { minWidth: 32, alignItems: 'center' },

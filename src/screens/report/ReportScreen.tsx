@@ -40,6 +40,7 @@ function Report({ record }: { record: GameRecord }): ReactElement {
     const { isSharing, startSharing } = useSharing();
     const [overlay, setOverlay] = useState<'menu' | 'delete' | null>(null);
     const lines = report.sections.flatMap((section) => section.lines);
+    const footnotes = [report.subtitle, game.kind === 'game' && STRIKE_PERCENT_FOOTNOTE, report.hasEstimates && ESTIMATE_FOOTNOTE];
 
     function shareAs(reportFormat: ReportFormat): void {
         setOverlay(null);
@@ -79,7 +80,7 @@ function Report({ record }: { record: GameRecord }): ReactElement {
                     <PitchLogLink gameId={game.id} value={formatPitchCount(report.log.length)} />
                 </RowGroup>
                 <AppText variant="caption" tone="muted">
-                    {report.subtitle} {game.kind === 'game' && STRIKE_PERCENT_FOOTNOTE} {report.hasEstimates && ESTIMATE_FOOTNOTE}
+                    {footnotes.filter(Boolean).join(' ')}
                 </AppText>
             </ScrollContent>
             {overlay === 'menu' && <ReportMenuSheet game={game} onShare={shareAs} onClose={() => setOverlay(null)} />}

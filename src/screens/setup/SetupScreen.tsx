@@ -9,6 +9,7 @@ import { Section } from '@/components/common/Section';
 import { createOptions, SegmentedControl } from '@/components/common/SegmentedControl';
 import { PitchLimitField } from '@/components/forms/PitchLimitField';
 import { StepperField } from '@/components/forms/StepperField';
+import { Grid, GridColumn } from '@/components/layout/Grid';
 import { getGamePath } from '@/components/layout/navigation';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScrollContent } from '@/components/layout/ScrollContent';
@@ -23,6 +24,7 @@ import { FREE_SAVED_GAME_LIMIT, type FeatureRequest } from '@/domain/freeTier';
 import { SPORT_LABELS } from '@/domain/labels';
 import { INNINGS_PLANNED_RANGE } from '@/domain/limits';
 import type { GameKind, GameSetup } from '@/domain/types';
+import { useLayout } from '@/hooks/useLayout';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useSingleCall } from '@/hooks/useSingleCall';
 import { selectSavedGameCount } from '@/state/games/gameSelectors';
@@ -30,6 +32,7 @@ import { startGame } from '@/state/games/gameThunks';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectPitchers } from '@/state/pitchers/pitchersSlice';
 import { selectUnit } from '@/state/settings/settingsSlice';
+import { COLUMN_WIDTH, GRID_WIDTH } from '@/styles/metrics';
 
 import { TeamCards } from './TeamCards';
 import { useSetupForm } from './useSetupForm';
@@ -37,6 +40,7 @@ import { useSetupForm } from './useSetupForm';
 function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
     const dispatch = useAppDispatch();
     const unit = useAppSelector(selectUnit);
+    const { isLandscapePhone } = useLayout();
     const { isLocked, requestFeature } = usePremiumGate();
     const { setup, control, isLimitAutomatic, applyChoices, changeSport, markEdited, submitSetup } = useSetupForm(kind);
     const [isEditingDistance, setIsEditingDistance] = useState(false);
@@ -66,48 +70,63 @@ function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
         </>
     );
     return (
-        <ScreenFrame header={<StackHeader title={isGame ? 'New game' : 'New bullpen session'} />} footer={footer}>
+        <ScreenFrame
+            header={<StackHeader title={isGame ? 'New game' : 'New bullpen session'} />}
+            footer={footer}
+            contentWidth={isLandscapePhone ? GRID_WIDTH : COLUMN_WIDTH}
+        >
             <ScrollContent>
-                <SegmentedControl label="Sport" options={createOptions(SPORT_LABELS)} value={setup.sport} onChange={changeSport} />
-                {isGame && <TeamCards setup={setup} onChange={applyChoices} />}
-                <Section title={isGame ? 'Starting pitcher' : 'Pitcher'}>
-                    <PitcherPicker
-                        sport={setup.sport}
-                        selectedId={setup.startingPitcherId}
-                        onSelect={(pitcher) => applyChoices({ startingPitcherId: pitcher?.id ?? null })}
-                        restContext={restContext}
-                    />
-                </Section>
-                {isGame && (
-                    <PitchingForControl
-                        teams={setup}
-                        value={setup.pitchingFor}
-                        onChange={(pitchingFor) => applyChoices({ pitchingFor })}
-                    />
-                )}
-                <RowGroup>
-                    {isGame && (
-                        <StepperField
-                            control={control}
-                            name="inningsText"
-                            label="Innings"
-                            range={INNINGS_PLANNED_RANGE}
-                            onEdit={() => markEdited('inningsText')}
+                <Grid columnCount={isLandscapePhone ? 2 : 1}>
+                    <GridColumn>
+                        <SegmentedControl
+                            label="Sport"
+                            options={createOptions(SPORT_LABELS)}
+                            value={setup.sport}
+                            onChange={changeSport}
                         />
-                    )}
-                    <PitchLimitField
-                        control={control}
-                        name="limitText"
-                        kind={kind}
-                        description={isLimitAutomatic && armCare ? describeProfile(armCare) : undefined}
-                        onEdit={() => markEdited('limitText')}
-                    />
-                    <ListRow
-                        title="Pitching distance"
-                        value={formatDistance(setup.distanceM, unit)}
-                        onPress={() => setIsEditingDistance(true)}
-                    />
-                </RowGroup>
+                        {isGame && <TeamCards setup={setup} onChange={applyChoices} />}
+                        <Section title={isGame ? 'Starting pitcher' : 'Pitcher'}>
+                            <PitcherPicker
+                                sport={setup.sport}
+                                selectedId={setup.startingPitcherId}
+                                onSelect={(pitcher) => applyChoices({ startingPitcherId: pitcher?.id ?? null })}
+                                restContext={restContext}
+                            />
+                        </Section>
+                    </GridColumn>
+                    <GridColumn>
+                        {isGame && (
+                            <PitchingForControl
+                                teams={setup}
+                                value={setup.pitchingFor}
+                                onChange={(pitchingFor) => applyChoices({ pitchingFor })}
+                            />
+                        )}
+                        <RowGroup>
+                            {isGame && (
+                                <StepperField
+                                    control={control}
+                                    name="inningsText"
+                                    label="Innings"
+                                    range={INNINGS_PLANNED_RANGE}
+                                    onEdit={() => markEdited('inningsText')}
+                                />
+                            )}
+                            <PitchLimitField
+                                control={control}
+                                name="limitText"
+                                kind={kind}
+                                description={isLimitAutomatic && armCare ? describeProfile(armCare) : undefined}
+                                onEdit={() => markEdited('limitText')}
+                            />
+                            <ListRow
+                                title="Pitching distance"
+                                value={formatDistance(setup.distanceM, unit)}
+                                onPress={() => setIsEditingDistance(true)}
+                            />
+                        </RowGroup>
+                    </GridColumn>
+                </Grid>
             </ScrollContent>
             {isEditingDistance && (
                 <DistanceSheet

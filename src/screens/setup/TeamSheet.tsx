@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { ChipGroup } from '@/components/common/ChoiceChip';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
 import { TextField } from '@/components/forms/TextField';
@@ -11,6 +10,7 @@ import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { TeamMarker } from '@/components/scoreboard/TeamMarker';
 import { MAX_TEAM_NAME_LENGTH } from '@/domain/limits';
 import { normalizeName, validateName } from '@/domain/textInput';
+import { useLayout } from '@/hooks/useLayout';
 import { RADII } from '@/styles/metrics';
 import { TEAM_COLORS } from '@/styles/teamColors';
 import { useColors } from '@/styles/theme';
@@ -29,6 +29,7 @@ interface TeamSheetProps {
 
 export function TeamSheet({ title, team, onSave, onClose }: TeamSheetProps): ReactElement {
     const colors = useColors();
+    const { isWide } = useLayout();
     const { control, handleSubmit, formState } = useForm({ defaultValues: team });
     const { value: selectedColor, onChange: selectColor } = useController({ control, name: 'color' }).field;
 
@@ -54,7 +55,7 @@ export function TeamSheet({ title, team, onSave, onClose }: TeamSheetProps): Rea
                 onSubmit={saveTeam}
             />
             <Section title={`Color: ${TEAM_COLORS.find(({ value }) => value === selectedColor)?.name ?? 'Custom'}`}>
-                <ChipGroup>
+                <View style={styles.swatches}>
                     {TEAM_COLORS.map(({ name, value }) => (
                         <Touchable
                             key={value}
@@ -62,17 +63,24 @@ export function TeamSheet({ title, team, onSave, onClose }: TeamSheetProps): Rea
                             aria-label={name}
                             aria-checked={value === selectedColor}
                             onPress={() => selectColor(value)}
-                            style={[styles.swatch, { borderColor: value === selectedColor ? colors.selected : 'transparent' }]}
+                            style={[styles.cell, isWide && styles.wideCell]}
                         >
-                            <TeamMarker color={value} width={38} height={38} />
+                            <View
+                                style={[styles.swatch, { borderColor: value === selectedColor ? colors.selected : 'transparent' }]}
+                            >
+                                <TeamMarker color={value} width={36} height={36} />
+                            </View>
                         </Touchable>
                     ))}
-                </ChipGroup>
+                </View>
             </Section>
         </BottomSheet>
     );
 }
 
 const styles = StyleSheet.create({
-    swatch: { padding: 3, borderRadius: RADII.pill, borderWidth: 3 },
+    swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+    cell: { width: '16.6%', alignItems: 'center' },
+    wideCell: { width: '11.1%' },
+    swatch: { padding: 2, borderRadius: RADII.pill, borderWidth: 3 },
 });

@@ -150,6 +150,16 @@ describe('saving a bullpen', () => {
     });
 });
 
+describe('the Report of an untimed bullpen', () => {
+    it('gives the strike percentage and no speed tiles', async () => {
+        await openBullpen('strike ball');
+        await pressControls('Menu', 'End session');
+
+        expect(screen.getByText('50% strikes')).toBeVisible();
+        expect(screen.queryByLabelText(/^Max/)).toBeNull();
+    });
+});
+
 describe('a tryout', () => {
     it('gives each pitcher their own count, limit and speeds', async () => {
         await openBullpen('', 20, PREMIUM);
