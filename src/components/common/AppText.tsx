@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/styles/palette';
@@ -15,6 +15,9 @@ interface AppTextProps extends TextProps {
     isCentered?: boolean;
 }
 
+/** Lowers the limit on the system's text scale, for an area that cannot scroll or grow. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 export const AppText = memo(function AppText({
     variant = 'body',
     size,
@@ -25,12 +28,13 @@ export const AppText = memo(function AppText({
     ...textProps
 }: AppTextProps): ReactElement {
     const colors = useColors();
+    const maxFontScale = useContext(MaxFontScaleContext);
     const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size ?? TEXT_VARIANTS[variant].fontSize));
     // Barlow needs 1.2 for accents and descenders. Digits have neither.
     const lineHeight = Math.ceil(fontSize * (variant === 'numeral' ? 1.1 : 1.25));
     return (
         <Text
-            maxFontSizeMultiplier={fontSize >= UNSCALED_FONT_SIZE ? 1 : MAX_FONT_SCALE}
+            maxFontSizeMultiplier={fontSize >= UNSCALED_FONT_SIZE ? 1 : maxFontScale}
             style={[styles[variant], isCentered && styles.centered, { fontSize, lineHeight, color: color ?? colors[tone] }, style]}
             {...textProps}
         />

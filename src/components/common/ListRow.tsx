@@ -20,7 +20,16 @@ interface ListRowProps {
     children?: ReactNode;
 }
 
-export function ListRow({ title, description, icon, iconTone = 'muted', value, onPress, isDestructive, children }: ListRowProps): ReactElement {
+export function ListRow({
+    title,
+    description,
+    icon,
+    iconTone = 'muted',
+    value,
+    onPress,
+    isDestructive,
+    children,
+}: ListRowProps): ReactElement {
     const content = (
         <>
             {icon && <AppIcon name={icon} tone={isDestructive ? 'danger' : iconTone} />}

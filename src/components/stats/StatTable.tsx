@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
+import { MAX_FONT_SCALE } from '@/styles/typography';
 
 import { AppText } from '../common/AppText';
 import { Fill, Row } from '../common/Row';
@@ -16,9 +17,14 @@ interface StatTableProps {
     columnWidth: number;
 }
 
+/** A value such as "~54.2" and its gap, at text scale 1. */
+const VALUE_WIDTH = 52;
+
 export function StatTable({ title, headings, rows, columnWidth }: StatTableProps): ReactElement {
     const { isWide } = useLayout();
-    const cellStyle = [styles.cell, { width: columnWidth * (isWide ? 1.3 : 1) }];
+    const width = columnWidth * (isWide ? 1.3 : 1);
+    const cellStyle = [styles.cell, { width }];
+    const maxValueScale = Math.min(MAX_FONT_SCALE, width / VALUE_WIDTH);
     return (
         <RowGroup>
             <Row style={styles.row}>
@@ -54,7 +60,7 @@ export function StatTable({ title, headings, rows, columnWidth }: StatTableProps
                         )}
                     </Fill>
                     {values.map((value, index) => (
-                        <AppText key={index} variant="numeral" size={19} style={cellStyle}>
+                        <AppText key={index} variant="numeral" size={19} maxFontSizeMultiplier={maxValueScale} style={cellStyle}>
                             {value}
                         </AppText>
                     ))}

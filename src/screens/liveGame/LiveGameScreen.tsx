@@ -1,11 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext } from '@/components/common/AppText';
 import { GameLoader } from '@/components/games/GameLoader';
 import { SplitPanes } from '@/components/layout/SplitPanes';
 import { LiveScreenGuard } from '@/components/live/LiveScreenGuard';
 import type { GameRecord } from '@/domain/types';
 import { useLayout } from '@/hooks/useLayout';
+import { MAX_FONT_SCALE } from '@/styles/typography';
 
 import { BattingTeamPitcher } from './BattingTeamPitcher';
 import type { LiveGameSheet } from './GameMenuSheet';
@@ -22,8 +24,12 @@ interface LiveGameLayoutProps extends ScoreboardHeaderProps {
     canUndo: boolean;
 }
 
+/** On a portrait screen below this height, a strip with larger text would push the out lamps out of view. */
+const MIN_HEIGHT_FOR_SCALED_TEXT = 600;
+
 const LiveGameLayout = memo(function LiveGameLayout({ gameId, canUndo, ...headerProps }: LiveGameLayoutProps): ReactElement {
-    const { isWide, isTablet } = useLayout();
+    const { height, isWide, isTablet } = useLayout();
+    const maxFontScale = isWide || height >= MIN_HEIGHT_FOR_SCALED_TEXT ? MAX_FONT_SCALE : 1;
     const [openSheet, setOpenSheet] = useState<LiveGameSheet | null>(null);
     const controls = (
         <>
@@ -38,7 +44,9 @@ const LiveGameLayout = memo(function LiveGameLayout({ gameId, canUndo, ...header
     );
     return (
         <>
-            <SplitPanes header={<ScoreboardHeader {...headerProps} />} display={<Scoreboard />} controls={controls} />
+            <MaxFontScaleContext value={maxFontScale}>
+                <SplitPanes header={<ScoreboardHeader {...headerProps} />} display={<Scoreboard />} controls={controls} />
+            </MaxFontScaleContext>
             <LiveScreenGuard kind="game" />
             <LiveGameSheets openSheet={openSheet} onChange={setOpenSheet} />
         </>

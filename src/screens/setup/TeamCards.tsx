@@ -46,7 +46,7 @@ export function TeamCards({ setup, onChange }: TeamCardsProps): ReactElement {
                         </Fill>
                         <TeamMarker color={getTeamColor(setup, side)} width={22} height={22} />
                     </Row>
-                    <AppText variant="title" size={19} numberOfLines={2}>
+                    <AppText variant="title" size={19} numberOfLines={2} allowFontScaling={false}>
                         {getTeamName(setup, side)}
                     </AppText>
                 </Card>
