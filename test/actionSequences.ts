@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
-import { applyCorrection, getReassignableRun, type Correction } from '@/domain/corrections';
+import { applyCorrection, getReassignablePitches, type Correction } from '@/domain/corrections';
 import { applyPlay, type Play } from '@/domain/plays';
 import type { GameRecord } from '@/domain/types';
 import { revertLastChange } from '@/domain/undo';
@@ -58,18 +58,25 @@ const correctionFactoryArbitrary = fc
     .record({
         type: fc.constantFrom('insertPitch', 'deletePitch', 'clearSpeed', 'reassignPitches'),
         firstIndex: fc.nat(),
-        runIndex: fc.nat(),
+        lastIndex: fc.nat(),
         pitcherId,
     })
-    .map(({ type, firstIndex, runIndex, pitcherId: targetId }): ActionFactory => ({ pitches }) => {
+    .map(({ type, firstIndex, lastIndex, pitcherId: targetId }): ActionFactory => ({ pitches }) => {
         const pitch = pitches[firstIndex % pitches.length];
         if (!pitch || type === 'insertPitch') {
             const position = pitch ? { afterPitchId: pitch.id } : ({ side: 'away' } as const);
             return { correction: { type: 'insertPitch', result: 'foul', pitcherId: targetId, position } };
         }
         if (type !== 'reassignPitches') return { correction: { type, pitchId: pitch.id } };
-        const run = getReassignableRun(pitches, pitch);
-        return { correction: { type, firstPitchId: pitch.id, lastPitchId: run[runIndex % run.length].id, pitcherId: targetId } };
+        const candidates = getReassignablePitches(pitches, pitch);
+        return {
+            correction: {
+                type,
+                firstPitchId: pitch.id,
+                lastPitchId: candidates[lastIndex % candidates.length].id,
+                pitcherId: targetId,
+            },
+        };
     });
 
 /** Any action but Undo. */

@@ -1,7 +1,7 @@
 import { addOutsWithoutPitch, getPitchLineKey } from './lineKeys';
 import { isPitchLogFull, NO_SPEED, type InputMetadata } from './plays';
 import { assignPitcher } from './scoring';
-import { getFieldingHalf, getFieldingSide } from './sides';
+import { getBattingSide, getFieldingHalf, getFieldingSide } from './sides';
 import type { GameRecord, GameState, Pitch, PitchResult, Side } from './types';
 import { commitChange, createInsertEdit, createRemoveEdit, createUpdateEdit, type PitchLogEdit } from './undo';
 
@@ -19,7 +19,7 @@ interface PitchInsertion extends InsertionTarget {
 interface PitchReassignment {
     type: 'reassignPitches';
     firstPitchId: string;
-    /** Must be in the run that `getReassignableRun` returns for `firstPitchId`. */
+    /** Must be among the pitches that `getReassignablePitches` returns for `firstPitchId`. */
     lastPitchId: string;
     pitcherId: string | null;
 }
@@ -36,7 +36,7 @@ function commitCorrection(record: GameRecord, state: GameState, edit: PitchLogEd
 }
 
 /** Returns `firstPitch` and the later pitches of its side, up to that side's next change of pitcher. */
-export function getReassignableRun(pitches: Pitch[], firstPitch: Pitch): Pitch[] {
+export function getReassignablePitches(pitches: Pitch[], firstPitch: Pitch): Pitch[] {
     const sidePitches = pitches.slice(firstPitch.seq - 1).filter((pitch) => pitch.half === firstPitch.half);
     const changeIndex = sidePitches.findIndex((pitch) => pitch.pitcherId !== firstPitch.pitcherId);
     return changeIndex === -1 ? sidePitches : sidePitches.slice(0, changeIndex);
@@ -80,10 +80,15 @@ function insertPitch(record: GameRecord, { result, pitcherId, position }: PitchI
     return commitCorrection(record, record.state, createInsertEdit(pitch));
 }
 
-/** True when `pitch` is its side's latest and its pitcher is still active. Moving it then also enters the substitution. */
-export function isLatestPitchOfActivePitcher({ state, pitches }: GameRecord, pitch: Pitch): boolean {
+/**
+ * True when moving `pitch` to `pitcherId` also enters a substitution: it is the active pitcher's latest pitch, and
+ * `pitcherId` is not the other side's pitcher, who only gets back pitches that were entered in the wrong half.
+ */
+export function isLateSubstitution({ state, pitches }: GameRecord, pitch: Pitch, pitcherId: string | null): boolean {
     const isLatest = pitches.findLast(({ half }) => half === pitch.half)?.id === pitch.id;
-    return isLatest && state.activePitcherIds[getFieldingSide(pitch.half)] === pitch.pitcherId;
+    const isOpposingPitcher =
+        pitcherId !== null && pitcherId !== pitch.pitcherId && pitcherId === state.activePitcherIds[getBattingSide(pitch.half)];
+    return isLatest && state.activePitcherIds[getFieldingSide(pitch.half)] === pitch.pitcherId && !isOpposingPitcher;
 }
 
 /** A pitcher who throws for both teams is replaced on both, so that no later pitch is charged to them. */
@@ -95,11 +100,11 @@ function replaceActivePitcher(state: GameState, side: Side, pitcherId: string | 
 function reassignPitches(record: GameRecord, { firstPitchId, lastPitchId, pitcherId }: PitchReassignment): GameRecord {
     const firstPitch = findPitch(record, firstPitchId);
     if (!firstPitch || firstPitch.pitcherId === pitcherId) return record;
-    const lastPitch = getReassignableRun(record.pitches, firstPitch).find((pitch) => pitch.id === lastPitchId);
+    const lastPitch = getReassignablePitches(record.pitches, firstPitch).find((pitch) => pitch.id === lastPitchId);
     if (!lastPitch) return record;
 
     const { half } = firstPitch;
-    const state = isLatestPitchOfActivePitcher(record, lastPitch)
+    const state = isLateSubstitution(record, lastPitch, pitcherId)
         ? replaceActivePitcher(record.state, getFieldingSide(half), pitcherId)
         : record.state;
     const range = { firstIndex: firstPitch.seq - 1, lastIndex: lastPitch.seq - 1, half };

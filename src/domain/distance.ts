@@ -2,7 +2,7 @@ import { isInRange, type NumberRange } from './limits';
 import { normalizeNumberText, parseDecimal } from './textInput';
 import type { DistanceContext, Settings, SpeedUnit, Sport } from './types';
 
-export const DISTANCE_M_RANGE: NumberRange = { min: 5, max: 30 };
+const DISTANCE_M_RANGE: NumberRange = { min: 5, max: 30 };
 export const SPORT_DISTANCES_M: Record<Sport, number> = { baseball: 18.44, softball: 13.11 };
 
 const METERS_PER_FOOT = 0.3048;

@@ -30,8 +30,12 @@ export function formatQuantity(count: number, singular: string, plural = `${sing
     return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export function getPitchNoun(pitchCount: number): string {
+    return pitchCount === 1 ? 'pitch' : 'pitches';
+}
+
 export function formatPitchCount(pitchCount: number): string {
-    return formatQuantity(pitchCount, 'pitch', 'pitches');
+    return `${pitchCount} ${getPitchNoun(pitchCount)}`;
 }
 
 /** Formats as "Top of the 3rd". */
@@ -44,7 +48,7 @@ export function formatHalfInning(inning: number, half: Half): string {
     return `${HALF_LABELS[half]} ${formatOrdinal(inning)}`;
 }
 
-export function formatPercent(numerator: number, denominator: number): string {
+function formatPercent(numerator: number, denominator: number): string {
     return denominator === 0 ? '–' : `${Math.round((numerator * 100) / denominator)}%`;
 }
 

@@ -6,8 +6,8 @@ import type { SpeedMeasurement, SpeedUnit } from './types';
 export const ELAPSED_MS_RANGE: NumberRange = { min: 150, max: 3000 };
 export const MAX_TIMED_SPEED_KPH = 180;
 /** In the unit that the user has chosen. */
-export const MANUAL_SPEED_RANGE: NumberRange = { min: 10, max: 180 };
-export const TIMING_OUT_OF_RANGE_MESSAGE = 'Timing out of range — try again.';
+const MANUAL_SPEED_RANGE: NumberRange = { min: 10, max: 180 };
+const TIMING_OUT_OF_RANGE_MESSAGE = 'Timing out of range — try again.';
 
 export type MeasurementResult = { measurement: SpeedMeasurement; error: null } | { measurement: null; error: string };
 
@@ -15,7 +15,7 @@ function roundToTenth(value: number): number {
     return Math.round(value * 10) / 10;
 }
 
-export function computeSpeedKph(distanceM: number, elapsedMs: number): number {
+function computeSpeedKph(distanceM: number, elapsedMs: number): number {
     return roundToTenth((distanceM / (elapsedMs / 1000)) * 3.6);
 }
 

@@ -44,7 +44,7 @@ export function describeScore(game: Game, { awayRuns, homeRuns }: Score): string
 }
 
 /** Formats as "2 balls, 1 strike, 1 out". */
-export function describeCount({ balls, strikes, outs }: GameState): string {
+function describeCount({ balls, strikes, outs }: GameState): string {
     return `${formatQuantity(balls, 'ball')}, ${formatQuantity(strikes, 'strike')}, ${formatQuantity(outs, 'out')}`;
 }
 

@@ -71,7 +71,7 @@ export function getInningRuns(runsByInning: InningRuns[], inning: number): Innin
     return runsByInning.find((entry) => entry.inning === inning) ?? { inning, home: 0, away: 0 };
 }
 
-export function setInningRuns(runsByInning: InningRuns[], inning: number, side: Side, runCount: number): InningRuns[] {
+function setInningRuns(runsByInning: InningRuns[], inning: number, side: Side, runCount: number): InningRuns[] {
     const otherInnings = runsByInning.filter((entry) => entry.inning !== inning);
     return [...otherInnings, { ...getInningRuns(runsByInning, inning), [side]: runCount }];
 }

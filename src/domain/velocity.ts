@@ -23,7 +23,7 @@ export interface OutingSpeeds {
     medianKph: number;
 }
 
-export const MAX_POINTS_PER_PAGE = 500;
+const MAX_POINTS_PER_PAGE = 500;
 const RANGE_DAYS = { month: 30, year: 365 };
 
 export function filterByRange(appearances: Appearance[], range: VelocityRange, today: LocalDate): Appearance[] {

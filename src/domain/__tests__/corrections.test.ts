@@ -184,3 +184,14 @@ describe('moved pitches', () => {
         expect(moveToTheo(moveToTheo(record, 1, 1), 2, 2).state.activePitcherIds).toEqual({ home: 'theo', away: 'theo' });
     });
 });
+
+describe('pitches that were entered in the wrong half', () => {
+    it('move to their pitcher without taking them off their own side', () => {
+        const record = buildLiveGame('endHalf ball ball', ELI_STARTS);
+        const [firstPitchId, lastPitchId] = record.pitches.map(({ id }) => id);
+
+        const { state } = correctLog(record, { type: 'reassignPitches', firstPitchId, lastPitchId, pitcherId: 'eli' });
+
+        expect(state.activePitcherIds).toEqual({ home: 'eli', away: null });
+    });
+});

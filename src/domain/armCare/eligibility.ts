@@ -57,7 +57,7 @@ export function findUnfinishedRest(rule: RestRule, outings: DatedOuting[], date:
     return period && period.eligibleDate > date ? period : null;
 }
 
-export function computeRestStatus(rule: RestRule, outings: DatedOuting[], today: LocalDate): RestStatus {
+function computeRestStatus(rule: RestRule, outings: DatedOuting[], today: LocalDate): RestStatus {
     const period = findLastEndingPeriod(rule, outings);
     if (!period || period.eligibleDate <= today) return { rule, isReady: true, period };
     // Where a second game is allowed, the rest for today's load starts tomorrow.

@@ -9,7 +9,7 @@ import { Section } from '@/components/common/Section';
 import { StepperField } from '@/components/forms/StepperField';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { PitcherPicker } from '@/components/pitchers/PitcherPicker';
-import { getReassignableRun, isLatestPitchOfActivePitcher } from '@/domain/corrections';
+import { getReassignablePitches, isLateSubstitution } from '@/domain/corrections';
 import type { FeatureRequest } from '@/domain/freeTier';
 import { formatPitchCount } from '@/domain/labels';
 import { getPitchLineKey } from '@/domain/lineKeys';
@@ -32,12 +32,12 @@ export function MovePitchesSheet({ record, firstRow, onClose }: MovePitchesSheet
     const dispatch = useAppDispatch();
     const { isLocked, requestFeature } = usePremiumGate();
     const [pitcherId, setPitcherId] = useState(firstPitch.pitcherId);
-    const run = getReassignableRun(record.pitches, firstPitch);
-    const range = { min: 1, max: run.length };
-    const { control, handleSubmit } = useForm({ defaultValues: { countText: String(run.length) } });
-    const pitchCount = parseInteger(useWatch({ control, name: 'countText' }), range) ?? run.length;
-    const lastPitch = run[pitchCount - 1] ?? firstPitch;
-    const isSubstitution = record.game.status === 'live' && isLatestPitchOfActivePitcher(record, lastPitch);
+    const candidates = getReassignablePitches(record.pitches, firstPitch);
+    const range = { min: 1, max: candidates.length };
+    const { control, handleSubmit } = useForm({ defaultValues: { countText: String(candidates.length) } });
+    const pitchCount = parseInteger(useWatch({ control, name: 'countText' }), range) ?? candidates.length;
+    const lastPitch = candidates[pitchCount - 1] ?? firstPitch;
+    const isSubstitution = record.game.status === 'live' && isLateSubstitution(record, lastPitch, pitcherId);
     const otherSidePitch = record.pitches
         .slice(firstPitch.seq)
         .find((pitch) => pitch.half !== firstPitch.half && getPitchLineKey(pitch) === getPitchLineKey(firstPitch));
