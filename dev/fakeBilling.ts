@@ -13,7 +13,7 @@ export interface FakeBilling extends Billing {
     refundPurchase(): Promise<void>;
 }
 
-export const FAKE_PURCHASE_KEY = 'dev:purchase';
+const FAKE_PURCHASE_KEY = 'dev:purchase';
 
 export function createFakeEntitlement(premium: boolean): Entitlement {
     return { premium, productId: PREMIUM_PRODUCT_ID, verifiedAt: new Date().toISOString() };

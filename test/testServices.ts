@@ -33,6 +33,7 @@ export function createTestServices(data: StoredData = {}) {
         haptics: { playPattern: jest.fn() },
         display: { setPortraitLock: jest.fn(), keepAwake: jest.fn(() => jest.fn()) },
         backButton: createBackButton(),
+        announceMessage: jest.fn(),
         createId: randomUUID,
     } satisfies Services;
 }

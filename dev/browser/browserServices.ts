@@ -60,6 +60,7 @@ export function createBrowserServices(): Services {
         sharing: browserSharing,
         filePicker,
         backButton,
+        announceMessage: () => undefined,
         display: { setPortraitLock: () => undefined, keepAwake: () => () => undefined },
     };
     const queryApplied = applyQuery(query, services, billing);

@@ -4,7 +4,7 @@ import { File } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { deviceSharing } from './deviceSharing';
 import type { BackButton, Billing, Display, FilePicker, HapticPattern, Services } from './types';
@@ -59,6 +59,7 @@ export function createDeviceServices(billing: Billing): Services {
         haptics: { playPattern: (pattern) => ignoreRejection(HAPTIC_EFFECTS[pattern]()) },
         display,
         backButton,
+        announceMessage: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
         createId: randomUUID,
     };
 }

@@ -81,5 +81,7 @@ export interface Services {
     haptics: Haptics;
     display: Display;
     backButton: BackButton;
+    /** Has the screen reader speak `message` after whatever it is saying. */
+    announceMessage(message: string): void;
     createId(): string;
 }

@@ -32,7 +32,7 @@ export const TEAM_COLORS: TeamColor[] = [
 ];
 
 interface TeamPanelColors extends ColorPair {
-    /** The team's color, unless that would vanish on the navy scoreboard. */
+    /** The team's color, lightened when its contrast with the scoreboard is below `MIN_OUTLINE_CONTRAST`. */
     outline: string;
 }
 

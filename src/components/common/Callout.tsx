@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useServices } from '@/hooks/useServices';
 import { RADII } from '@/styles/metrics';
 import { useColors } from '@/styles/theme';
 
@@ -16,9 +17,8 @@ interface CalloutProps {
 /** A warning that stays in the layout and blocks nothing. */
 export function Callout({ message, icon = 'alert' }: CalloutProps): ReactElement {
     const colors = useColors();
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message);
-    }, [message]);
+    const { announceMessage } = useServices();
+    useEffect(() => announceMessage(message), [announceMessage, message]);
     return (
         <Row accessible role="alert" style={[styles.callout, { backgroundColor: colors.warning }]}>
             <AppIcon name={icon} size={20} tone="onWarning" />

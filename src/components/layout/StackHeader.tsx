@@ -16,7 +16,7 @@ interface StackHeaderProps {
     children?: ReactNode;
 }
 
-export const STACK_HEADER_HEIGHT = 48;
+const STACK_HEADER_HEIGHT = 48;
 
 export function StackHeader({ title, isModal, children }: StackHeaderProps): ReactElement {
     const { top, left, right } = useSafeAreaInsets();

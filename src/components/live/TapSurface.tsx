@@ -23,10 +23,12 @@ export function TapSurface({ label, onPress, isDisabled = false, testID, style, 
     const opacity = useSharedValue(1);
     const opacityStyle = useAnimatedStyle(() => ({ opacity: isDisabled ? DISABLED_OPACITY : opacity.get() }));
     const tapGesture = Gesture.Tap()
+        .withTestId(label)
         .runOnJS(true)
         .enabled(!isDisabled)
         .maxDuration(MAX_PRESS_MS)
         .maxDistance(MAX_PRESS_MOVEMENT)
+        .shouldCancelWhenOutside(false)
         .onBegin(() => opacity.set(PRESSED_OPACITY))
         .onStart(() => onPress())
         .onFinalize(() => opacity.set(1));
@@ -38,8 +40,9 @@ export function TapSurface({ label, onPress, isDisabled = false, testID, style, 
                 role="button"
                 aria-label={label}
                 aria-disabled={isDisabled}
-                accessibilityActions={[{ name: 'activate' }]}
+                accessibilityActions={[{ name: 'activate', label }]}
                 onAccessibilityAction={() => onPress()}
+                onAccessibilityTap={() => onPress()}
                 testID={testID}
                 style={[style, opacityStyle]}
             >

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
+import { useLayout } from '@/hooks/useLayout';
 import { RADII } from '@/styles/metrics';
 import { useColors } from '@/styles/theme';
 
@@ -16,9 +17,14 @@ interface AppDialogProps {
     children: ReactNode;
 }
 
+const MAX_DIALOG_WIDTH = 420;
+
 /** Open while mounted. */
 export function AppDialog({ title, message, onDismiss, children }: AppDialogProps): ReactElement {
     const colors = useColors();
+    const { width, height } = useLayout();
+    // In points, because on iOS Paper divides these styles between two views, where percentages resolve wrongly.
+    const size = { width: Math.min(MAX_DIALOG_WIDTH, width * 0.9), maxHeight: height * 0.88 };
     useOverlay();
     return (
         <Portal>
@@ -26,7 +32,7 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
                 visible
                 dismissable={onDismiss !== undefined}
                 onDismiss={onDismiss}
-                style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+                style={[styles.dialog, size, { backgroundColor: colors.surface, borderColor: colors.outline }]}
             >
                 <ScrollView contentContainerStyle={styles.content}>
                     <AppText role="heading" variant="title" size={26}>
@@ -42,9 +48,6 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
 
 const styles = StyleSheet.create({
     dialog: {
-        width: '90%',
-        maxWidth: 420,
-        maxHeight: '94%',
         alignSelf: 'center',
         marginHorizontal: 0,
         marginVertical: 0,

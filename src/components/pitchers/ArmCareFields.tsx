@@ -22,7 +22,7 @@ function getDefaultRuleSet(ageGroup: AgeGroup, sport: Sport | undefined): RuleSe
 export function ArmCareFields({ profile, sport, onChange }: ArmCareFieldsProps): ReactElement {
     const rule = getRestRule(profile);
 
-    function selectAgeGroup(ageGroup: AgeGroup): void {
+    function chooseAgeGroup(ageGroup: AgeGroup): void {
         const isChosen = profile !== null && profile.ruleSet !== getDefaultRuleSet(profile.ageGroup, sport);
         const isKept = isChosen && listRuleSets(ageGroup).includes(profile.ruleSet);
         onChange({ ageGroup, ruleSet: isKept ? profile.ruleSet : getDefaultRuleSet(ageGroup, sport) });
@@ -38,7 +38,7 @@ export function ArmCareFields({ profile, sport, onChange }: ArmCareFieldsProps):
                             key={ageGroup}
                             label={formatAgeGroup(ageGroup, profile?.ruleSet)}
                             isSelected={ageGroup === profile?.ageGroup}
-                            onPress={() => selectAgeGroup(ageGroup)}
+                            onPress={() => chooseAgeGroup(ageGroup)}
                         />
                     ))}
                 </ChipGroup>

@@ -10,6 +10,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectPitchers } from '@/state/pitchers/pitchersSlice';
 
 import { Callout } from '../common/Callout';
+import { UnreadableGameWarning } from './UnreadableGameWarning';
 
 interface RestWarningProps {
     pitcherId: string | null;
@@ -32,5 +33,6 @@ export function RestWarning({ pitcherId, restContext }: RestWarningProps): React
     const getRestWarning = useRestWarnings(restContext);
     const pitcher = useAppSelector(selectPitchers).find(({ id }) => id === pitcherId);
     const warning = pitcher && getRestWarning(pitcher);
-    return warning ? <Callout icon="sleep" message={warning} /> : null;
+    if (warning) return <Callout icon="sleep" message={warning} />;
+    return restContext && pitcher?.armCare ? <UnreadableGameWarning /> : null;
 }

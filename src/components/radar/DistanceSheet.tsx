@@ -26,12 +26,12 @@ export function DistanceSheet({ distanceM, onChange, onClose, children }: Distan
     const unit = useAppSelector(selectUnit);
     const { control, handleSubmit, formState } = useForm({ defaultValues: { distanceText: '' } });
 
-    function selectDistance(selectedM: number | null): void {
+    function chooseDistance(selectedM: number | null): void {
         if (selectedM !== null) onChange(selectedM);
         onClose();
     }
 
-    const saveTypedDistance = handleSubmit(({ distanceText }) => selectDistance(parseDistance(distanceText, unit)));
+    const saveTypedDistance = handleSubmit(({ distanceText }) => chooseDistance(parseDistance(distanceText, unit)));
 
     return (
         <BottomSheet
@@ -50,7 +50,7 @@ export function DistanceSheet({ distanceM, onChange, onClose, children }: Distan
                                     key={presetM}
                                     label={formatDistance(presetM, unit)}
                                     isSelected={presetM === distanceM}
-                                    onPress={() => selectDistance(presetM)}
+                                    onPress={() => chooseDistance(presetM)}
                                 />
                             ))}
                         </ChipGroup>

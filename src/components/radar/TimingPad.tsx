@@ -16,6 +16,7 @@ import { LAMP_COLORS, palette } from '@/styles/palette';
 
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { formatSpokenText } from '../stats/spokenText';
 import { useTapTimer } from './useTapTimer';
 
 interface TimingPadProps {
@@ -79,8 +80,8 @@ export function TimingPad({ distanceM, result, onMeasure, style }: TimingPadProp
 
     const { icon, title, hint, accent } = getAppearance();
     const foreground = isTiming ? palette.navy : palette.chalk;
-    const isRoomy = size.height >= MIN_HEIGHT_FOR_ICON;
-    const accessibilityLabel = `${title.replace('~', 'about ')}, ${hint}`;
+    const hasIconSpace = size.height >= MIN_HEIGHT_FOR_ICON;
+    const accessibilityLabel = `${formatSpokenText(title)}, ${hint}`;
     useAnnouncement(isTiming ? null : accessibilityLabel, result ?? error);
 
     return (
@@ -94,11 +95,11 @@ export function TimingPad({ distanceM, result, onMeasure, style }: TimingPadProp
             {...responderProps}
         >
             <Animated.View testID="timing-pad-flash" style={[StyleSheet.absoluteFill, styles.flash, flashStyle]} />
-            {isRoomy && <AppIcon name={icon} size={32} color={isTiming ? foreground : accent} />}
-            <AppText variant="title" size={isRoomy ? 30 : 24} color={foreground} isCentered>
+            {hasIconSpace && <AppIcon name={icon} size={32} color={isTiming ? foreground : accent} />}
+            <AppText variant="title" size={hasIconSpace ? 30 : 24} color={foreground} isCentered>
                 {title}
             </AppText>
-            <AppText variant="caption" size={isRoomy ? 15 : 12} color={foreground} isCentered>
+            <AppText variant="caption" size={hasIconSpace ? 15 : 12} color={foreground} isCentered>
                 {hint}
             </AppText>
         </View>

@@ -40,6 +40,7 @@ export function ScoreRow({
                 runs={getTeamRuns(score, side)}
                 caption={side === captionSide ? caption : null}
                 scale={scale}
+                isFlexible={!isStacked}
                 testID={`${testIdPrefix}-${side}-runs`}
             />
         );

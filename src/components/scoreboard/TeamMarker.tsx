@@ -12,7 +12,7 @@ interface TeamMarkerProps {
 
 const MIN_UNOUTLINED_CONTRAST = 2;
 
-/** A swatch of a team's color, outlined where it would vanish: navy on the scoreboard, or white on a card. */
+/** A swatch of a team's color, outlined when it has too little contrast with the card behind it. */
 export function TeamMarker({ color, height, width = Math.max(6, height / 3) }: TeamMarkerProps): ReactElement {
     const colors = useColors();
     const borderWidth = computeContrastRatio(color, colors.surface) < MIN_UNOUTLINED_CONTRAST ? 1 : 0;

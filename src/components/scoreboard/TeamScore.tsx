@@ -15,12 +15,22 @@ interface TeamScoreProps {
     /** Such as "At bat". Its line stays reserved when it is null. */
     caption: string | null;
     scale: number;
+    /** False in a column of automatic height, where Yoga gives a flexible child no height. */
+    isFlexible: boolean;
     testID?: string;
 }
 
 const LONG_NAME_LENGTH = 9;
 
-export const TeamScore = memo(function TeamScore({ name, color, runs, caption, scale, testID }: TeamScoreProps): ReactElement {
+export const TeamScore = memo(function TeamScore({
+    name,
+    color,
+    runs,
+    caption,
+    scale,
+    isFlexible,
+    testID,
+}: TeamScoreProps): ReactElement {
     const pulse = useSharedValue(1);
     const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: pulse.get() }] }));
     const previousRunsRef = useRef(runs);
@@ -33,7 +43,7 @@ export const TeamScore = memo(function TeamScore({ name, color, runs, caption, s
     const isLongName = name.length > LONG_NAME_LENGTH;
     const { background, foreground, outline } = getTeamPanelColors(color);
     return (
-        <View style={[styles.panel, { borderColor: outline, paddingBottom: 4 * scale }]}>
+        <View style={[styles.panel, isFlexible && styles.flexible, { borderColor: outline, paddingBottom: 4 * scale }]}>
             <View style={[styles.nameBand, { backgroundColor: background, paddingBottom: 3 * scale }]}>
                 <AppText
                     variant="team"
@@ -59,8 +69,8 @@ export const TeamScore = memo(function TeamScore({ name, color, runs, caption, s
 });
 
 const styles = StyleSheet.create({
+    flexible: { flex: 1 },
     panel: {
-        flex: 1,
         alignItems: 'center',
         borderRadius: RADII.control,
         borderWidth: 2,

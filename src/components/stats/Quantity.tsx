@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getPitchNoun } from '@/domain/labels';
 import type { SpeedValue } from '@/domain/speedSeries';
 import { describeSpeed, formatSpeed } from '@/domain/speedUnits';
 import { useAppSelector } from '@/state/hooks';
@@ -30,7 +31,7 @@ export function Quantity({ value, unit, size, accessibilityLabel = `${value} ${u
 }
 
 export function PitchQuantity({ pitchCount, size }: { pitchCount: number; size?: number }): ReactElement {
-    return <Quantity value={pitchCount} unit={pitchCount === 1 ? 'pitch' : 'pitches'} size={size} />;
+    return <Quantity value={pitchCount} unit={getPitchNoun(pitchCount)} size={size} />;
 }
 
 export function SpeedQuantity({ speed }: { speed: SpeedValue | null }): ReactElement | null {

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { LimitBar } from '@/components/live/LimitBar';
 import { LimitCard, LimitText, useLimitColors } from '@/components/live/LimitCard';
 import { StatCard } from '@/components/stats/StatTiles';
+import { getPitchNoun } from '@/domain/labels';
 import { clampToRange } from '@/domain/limits';
 import { describeMoundStatus, type MoundStatus } from '@/domain/moundStatus';
 import { buildSpeedSeries, computeSpeedStatistics } from '@/domain/speedSeries';
@@ -30,7 +31,6 @@ export function BullpenDisplay({ status }: BullpenDisplayProps): ReactElement {
         { label: `Avg ${unit}`, value: formatSpeed(speed?.average, unit) },
         { label: `Max ${unit}`, value: formatSpeed(speed?.max, unit) },
     ];
-    const pitchNoun = totals.pitchCount === 1 ? 'pitch' : 'pitches';
 
     return (
         <View style={styles.content}>
@@ -47,7 +47,7 @@ export function BullpenDisplay({ status }: BullpenDisplayProps): ReactElement {
                             {totals.pitchCount}
                         </AppText>
                         <AppText variant="team" size={Math.max(18, countSize / 5)} color={colors.foreground}>
-                            {pitchLimit === null ? pitchNoun : `/ ${pitchLimit}`}
+                            {pitchLimit === null ? getPitchNoun(totals.pitchCount) : `/ ${pitchLimit}`}
                         </AppText>
                     </View>
                 </View>

@@ -15,7 +15,7 @@ interface EndOfferProps {
     record: GameRecord;
 }
 
-// The runs of a walk-off hit are entered as quick taps, and a sheet that opened after the first would swallow the rest.
+// The runs of a walk-off hit are entered as quick taps, and a sheet that opened after the first would intercept the rest.
 const WALK_OFF_DELAY_MS = 600;
 
 function getOfferTitle({ game, state }: GameRecord, reason: EndOfferReason): string {

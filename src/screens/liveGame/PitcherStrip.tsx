@@ -43,7 +43,11 @@ export function PitcherStrip({ onPress }: PitcherStripProps): ReactElement {
             accessibilityHint="Changes the pitcher"
             onPress={onPress}
         >
-            <LimitCard limitLevel={limitLevel} testID="pitcher-strip" style={[!isShort && styles.roomy, isTablet && styles.tablet]}>
+            <LimitCard
+                limitLevel={limitLevel}
+                testID="pitcher-strip"
+                style={[!isShort && styles.regularSpacing, isTablet && styles.tabletSpacing]}
+            >
                 <Row>
                     <Fill>
                         <View style={styles.baselineRow}>
@@ -78,8 +82,8 @@ export function PitcherStrip({ onPress }: PitcherStripProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    roomy: { gap: 5, paddingVertical: 8 },
-    tablet: { gap: 10, paddingVertical: 14 },
+    regularSpacing: { gap: 5, paddingVertical: 8 },
+    tabletSpacing: { gap: 10, paddingVertical: 14 },
     baselineRow: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
     name: { flexShrink: 1 },
 });

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     panes: { flexShrink: 1, gap: 12 },
     sideBySide: { flexDirection: 'row', gap: 24 },
     pane: { flex: 1 },
-    // The readout gives way to the keyboard, so that the field and Save stay in view.
+    // The readout shrinks for the keyboard, so that the field and Save stay in view.
     display: { flexShrink: 1, gap: 4, overflow: 'hidden' },
 });

@@ -61,7 +61,7 @@ const InningPill = memo(function InningPill({
     );
 });
 
-/** Scales to the space that the keys and the strip leave. On a short screen, the line score gives way first. */
+/** Scales to the space that the keys and the strip leave. On a short screen, the line score is hidden first. */
 export function Scoreboard(): ReactElement {
     const { game, state } = useLiveGame().record;
     const [size, handleLayout] = useMeasuredSize({ width: BASE_WIDTH, height: SCORE_HEIGHT + LINE_SCORE_HEIGHT + FIXED_HEIGHT });

@@ -63,7 +63,7 @@ const FEATURES: FeatureText[] = [
 ];
 
 const PAYWALL_WIDTH = 520;
-/** Below this screen height, the mark gives way to the feature list. */
+/** Below this screen height, the mark is hidden to fit the feature list. */
 const MARK_MIN_HEIGHT = 600;
 const SUCCESS_DISPLAY_MS = 1200;
 

@@ -11,6 +11,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { VirtualList } from '@/components/layout/VirtualList';
 import { PitcherFormSheet } from '@/components/pitchers/PitcherFormSheet';
+import { UnreadableGameWarning } from '@/components/pitchers/UnreadableGameWarning';
 import { buildRosterEntries, type RosterEntry } from '@/domain/roster';
 import { useGameSummaries } from '@/hooks/useGameSummaries';
 import { useToday } from '@/hooks/useNow';
@@ -58,7 +59,12 @@ export function PitchersScreen(): ReactElement {
     return (
         <ScreenFrame
             header={header}
-            footer={<ActionButton label="Add pitcher" icon="plus" onPress={() => setIsAdding(true)} />}
+            footer={
+                <>
+                    {restStatuses.length > 0 && <UnreadableGameWarning />}
+                    <ActionButton label="Add pitcher" icon="plus" onPress={() => setIsAdding(true)} />
+                </>
+            }
             contentWidth={GRID_WIDTH}
         >
             {entries.length === 0 ? (

@@ -13,12 +13,12 @@ import { AppEffects } from './AppEffects';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 // A back swipe must not leave a game in progress, and a relaunch opens it without showing Home first.
-const LIVE_SCREEN_OPTIONS = { gestureEnabled: false, animation: 'none' } as const;
+const LIVE_ROUTE_NAMES = ['game/[gameId]', 'bullpen/[gameId]'];
 
-function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+function renderScreenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
     return (
         <ScreenErrorBoundary>
-            <OverlayHost>{children}</OverlayHost>
+            <OverlayHost allowsBackSwipe={!LIVE_ROUTE_NAMES.includes(route.name)}>{children}</OverlayHost>
         </ScreenErrorBoundary>
     );
 }
@@ -35,8 +35,9 @@ export function AppNavigator(): ReactElement {
                 screenLayout={renderScreenLayout}
             >
                 <Stack.Screen name="(tabs)" />
-                <Stack.Screen name="game/[gameId]" options={LIVE_SCREEN_OPTIONS} />
-                <Stack.Screen name="bullpen/[gameId]" options={LIVE_SCREEN_OPTIONS} />
+                {LIVE_ROUTE_NAMES.map((name) => (
+                    <Stack.Screen key={name} name={name} options={{ animation: 'none' }} />
+                ))}
                 <Stack.Screen name="radar" options={{ fullScreenGestureEnabled: false }} />
                 <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
             </Stack>

@@ -31,7 +31,7 @@ export function TeamSheet({ title, team, onSave, onClose }: TeamSheetProps): Rea
     const colors = useColors();
     const { isWide } = useLayout();
     const { control, handleSubmit, formState } = useForm({ defaultValues: team });
-    const { value: selectedColor, onChange: selectColor } = useController({ control, name: 'color' }).field;
+    const { value: selectedColor, onChange: chooseColor } = useController({ control, name: 'color' }).field;
 
     const saveTeam = handleSubmit(({ name, color }) => {
         onSave({ name: normalizeName(name), color });
@@ -62,7 +62,7 @@ export function TeamSheet({ title, team, onSave, onClose }: TeamSheetProps): Rea
                             role="radio"
                             aria-label={name}
                             aria-checked={value === selectedColor}
-                            onPress={() => selectColor(value)}
+                            onPress={() => chooseColor(value)}
                             style={[styles.cell, isWide && styles.wideCell]}
                         >
                             <View

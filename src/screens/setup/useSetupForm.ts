@@ -28,7 +28,7 @@ interface SetupForm {
 export function useSetupForm(kind: GameKind): SetupForm {
     const store = useAppStore();
     const [defaults, setDefaults] = useState(() => selectInitialSetup(store.getState(), kind));
-    // What the user has chosen stays when the sport changes. The rest follows that sport's last game.
+    // What the user has chosen stays when the sport changes, except the distance. The rest follows that sport's last game.
     const [choices, setChoices] = useState<Partial<GameSetup>>({});
     const [editedFields, setEditedFields] = useState<Partial<Record<keyof NumberFields, true>>>({});
 

@@ -1,4 +1,4 @@
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 /** Rejects when `promise` has not settled within STORE_TIMEOUT_MS. The underlying operation is not cancelled. */
 export function withStoreTimeout<T>(promise: Promise<T>): Promise<T> {

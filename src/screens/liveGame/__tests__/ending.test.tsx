@@ -20,7 +20,7 @@ describe('the offer to end', () => {
         expect(screen.getByLabelText(/Top of the 2nd, 1 ball/)).toBeVisible();
     });
 
-    it('takes back the last out on Undo', async () => {
+    it('reverts the last out on Undo', async () => {
         await openLiveGame('run endHalf out out out', ONE_INNING);
         await pressControls('Undo');
 

@@ -1,4 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { chooseOption, getControl, pressBackButton, pressControls, pressKeys, relaunchApp, screen, typeText } from '@test/app';
 import { openLiveGame } from '@test/liveGame';
@@ -25,11 +26,25 @@ describe('the keys', () => {
         expect(screen.getByText(expectedText)).toBeVisible();
     });
 
+    it('counts one pitch for a tap gesture', async () => {
+        await openLiveGame();
+        act(() => fireGestureHandler(getByGestureTestId('Ball')));
+
+        expect(screen.getByTestId('scoreboard-count')).toHaveTextContent('1-0');
+    });
+
+    it.each(['accessibilityAction', 'accessibilityTap'])('counts one pitch for a screen reader’s %s', async (eventName) => {
+        await openLiveGame();
+        fireEvent(screen.getByTestId('key-ball'), eventName);
+
+        expect(screen.getByTestId('scoreboard-count')).toHaveTextContent('1-0');
+    });
+
     it('announces each action with the score and the pitch count', async () => {
-        await openLiveGame('', { ...ELI_STARTS, pitchLimit: 85 });
+        const { announceMessage } = await openLiveGame('', { ...ELI_STARTS, pitchLimit: 85 });
         await pressKeys('ball');
 
-        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect(announceMessage).toHaveBeenLastCalledWith(
             'Ball 1. Away 0, Home 0. Top of the 1st, 1 ball, 0 strikes, 0 outs. Eli Navarro, 1 of 85 pitches, 84 left.',
         );
     });
