@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout, type Layout } from '@/hooks/useLayout';
+import { palette } from '@/styles/palette';
 import { useColors } from '@/styles/theme';
 
 import { NavyPanel } from './NavyPanel';
@@ -39,7 +40,9 @@ export function SplitPanes({ header, display, controls }: SplitPanesProps): Reac
     const { displayWidth, panePadding, bottomPadding } = getPaneMetrics(layout, insets.bottom);
     const displayInsets = useMemo(() => (isWide ? { ...insets, right: 0 } : insets), [insets, isWide]);
     const controlsInsets = {
-        paddingTop: isWide ? insets.top + panePadding : 8,
+        // The status bar's icons are light, so it stays navy above this pane too.
+        borderTopWidth: isWide ? insets.top : 0,
+        paddingTop: isWide ? panePadding : 8,
         paddingRight: insets.right + panePadding,
         paddingBottom: bottomPadding,
         paddingLeft: panePadding,
@@ -59,5 +62,5 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     row: { flexDirection: 'row' },
     display: { overflow: 'hidden' },
-    controls: { justifyContent: 'flex-end' },
+    controls: { justifyContent: 'flex-end', borderColor: palette.navy },
 });
