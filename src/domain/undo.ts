@@ -22,16 +22,17 @@ export function createUpdateEdit(pitch: Pitch, changes: Partial<Pitch>): PitchLo
     return { patch: { type: 'replace', index, pitch: { ...pitch, ...changes } }, inversePatch: { type: 'replace', index, pitch } };
 }
 
-function renumberPitches(pitches: Pitch[]): Pitch[] {
-    return pitches.map((pitch, index) => (pitch.seq === index + 1 ? pitch : { ...pitch, seq: index + 1 }));
+/** Replaces the pitches from `index` on with `tail`, which is renumbered to continue the sequence. */
+function replaceTail(pitches: Pitch[], index: number, tail: Pitch[]): Pitch[] {
+    return pitches.slice(0, index).concat(tail.map((pitch, offset) => ({ ...pitch, seq: index + offset + 1 })));
 }
 
 function applyPatch(pitches: Pitch[], patch: PitchLogPatch): Pitch[] {
     switch (patch.type) {
         case 'insert':
-            return renumberPitches([...pitches.slice(0, patch.index), patch.pitch, ...pitches.slice(patch.index)]);
+            return replaceTail(pitches, patch.index, [patch.pitch, ...pitches.slice(patch.index)]);
         case 'remove':
-            return renumberPitches(pitches.filter((_pitch, index) => index !== patch.index));
+            return replaceTail(pitches, patch.index, pitches.slice(patch.index + 1));
         case 'replace':
             return pitches.map((pitch, index) => (index === patch.index ? patch.pitch : pitch));
         case 'assign':

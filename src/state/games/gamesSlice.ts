@@ -24,7 +24,8 @@ const initialState: GamesState = { records: {}, summaries: {} };
 
 function setRecord(state: Draft<GamesState>, record: GameRecord): void {
     const { id: gameId, status } = record.game;
-    state.records[gameId] = record;
+    // Immer skips a frozen object. Otherwise it would visit every pitch on every tap.
+    state.records[gameId] = Object.freeze(record);
     if (status === 'final') state.summaries[gameId] = summarizeGame(record);
     // Checked on the plain state, so that a play creates no draft of the summaries.
     else if (original(state)?.summaries[gameId]) delete state.summaries[gameId];
