@@ -12,8 +12,8 @@ import {
     type ScoreEdit,
 } from './scoring';
 import { getActivePitcherId, getFieldingSide } from './sides';
-import type { GameRecord, IsoDateTime, Pitch, PitchingFor, PitchInput, PitchResult, SpeedMeasurement } from './types';
-import { commitChange, createInsertEdit, createUpdateEdit } from './undo';
+import type { GameRecord, GameState, IsoDateTime, Pitch, PitchingFor, PitchInput, PitchResult, SpeedMeasurement } from './types';
+import { commitChange, createInsertEdit, createUpdateEdit, type PitchLogEdit } from './undo';
 
 /** One undoable input of the scorer in a live game or bullpen. */
 export type Play =
@@ -41,6 +41,16 @@ export function isPitchLogFull(record: GameRecord): boolean {
     return record.pitches.length >= MAX_PITCHES_PER_GAME;
 }
 
+function getFieldingLineKey(state: GameState): string {
+    return getActiveLineKey(state, getFieldingSide(state.half));
+}
+
+/** A pending speed was measured on the pitcher on the mound, so any play that puts another there drops it. */
+function commitPlay(record: GameRecord, state: GameState, edit?: PitchLogEdit): GameRecord {
+    const isSameLine = getFieldingLineKey(state) === getFieldingLineKey(record.state);
+    return commitChange(record, isSameLine ? state : { ...state, pendingSpeed: null }, edit);
+}
+
 function commitPitch(record: GameRecord, input: PitchInput, { newPitchId, at }: InputMetadata): GameRecord {
     if (isPitchLogFull(record)) return record;
 
@@ -61,7 +71,7 @@ function commitPitch(record: GameRecord, input: PitchInput, { newPitchId, at }: 
         at,
     };
     const lastAction = input === 'droppedThirdStrike' ? input : (effect.outcome ?? input);
-    return commitChange(record, { ...effect.state, pendingSpeed: null, lastAction }, createInsertEdit(pitch));
+    return commitPlay(record, { ...effect.state, pendingSpeed: null, lastAction }, createInsertEdit(pitch));
 }
 
 function commitOut(record: GameRecord): GameRecord {
@@ -69,9 +79,9 @@ function commitOut(record: GameRecord): GameRecord {
     const nextState = applyOut({ ...state, lastAction: 'out' });
     const lastPitch = record.pitches.findLast((pitch) => pitch.half === state.half);
     if (lastPitch?.pitcherId === getActivePitcherId(state)) {
-        return commitChange(record, nextState, createUpdateEdit(lastPitch, { outCount: lastPitch.outCount + 1 }));
+        return commitPlay(record, nextState, createUpdateEdit(lastPitch, { outCount: lastPitch.outCount + 1 }));
     }
-    return commitChange(record, addOutsWithoutPitch(nextState, getActiveLineKey(state, getFieldingSide(state.half)), 1));
+    return commitPlay(record, addOutsWithoutPitch(nextState, getFieldingLineKey(state), 1));
 }
 
 /** Returns `record` itself when the game is final, or when `play` is a pitch and the log is full. */
@@ -84,22 +94,18 @@ export function applyPlay(record: GameRecord, play: Play, metadata: InputMetadat
         case 'out':
             return commitOut(record);
         case 'run':
-            return commitChange(record, applyRun(state));
+            return commitPlay(record, applyRun(state));
         case 'nextBatter':
-            return commitChange(record, startNextBatter(state));
+            return commitPlay(record, startNextBatter(state));
         case 'endHalf':
-            return commitChange(record, startNextHalf(state));
-        case 'changePitcher': {
-            const nextState = assignPitcher(state, play.pitchingFor, play.pitcherId);
-            // A pending speed was measured on the pitcher who is leaving.
-            const pendingSpeed = getActivePitcherId(nextState) === getActivePitcherId(state) ? state.pendingSpeed : null;
-            return commitChange(record, { ...nextState, pendingSpeed });
-        }
+            return commitPlay(record, startNextHalf(state));
+        case 'changePitcher':
+            return commitPlay(record, assignPitcher(state, play.pitchingFor, play.pitcherId));
         case 'editScore':
-            return commitChange(record, applyScoreEdit(state, play.edit));
+            return commitPlay(record, applyScoreEdit(state, play.edit));
         case 'saveSpeed':
-            return commitChange(record, { ...state, pendingSpeed: play.measurement });
+            return commitPlay(record, { ...state, pendingSpeed: play.measurement });
         case 'removeSpeed':
-            return commitChange(record, { ...state, pendingSpeed: null });
+            return commitPlay(record, { ...state, pendingSpeed: null });
     }
 }

@@ -1,5 +1,5 @@
 import { getBattingSide, getOppositeSide, type Score } from './sides';
-import type { GameState, InningRuns, PitchingFor, PitchInput, PitchOutcome, Side, SpeedMeasurement } from './types';
+import type { GameState, InningRuns, PitchingFor, PitchInput, PitchOutcome, Side } from './types';
 
 export const MAX_BALLS = 3;
 export const MAX_STRIKES = 2;
@@ -17,11 +17,6 @@ export function startNextBatter(state: GameState): GameState {
     return { ...state, balls: 0, strikes: 0, batterIndex: state.batterIndex + 1, isHalfStarted: true };
 }
 
-/** A pending speed was measured on the active pitcher, so it must not pass to another one. */
-function getPendingSpeedAfterSideChange({ activePitcherIds: { home, away }, pendingSpeed }: GameState): SpeedMeasurement | null {
-    return home !== null && home === away ? pendingSpeed : null;
-}
-
 export function startNextHalf(state: GameState): GameState {
     return {
         ...startNextBatter(state),
@@ -30,7 +25,6 @@ export function startNextHalf(state: GameState): GameState {
         outs: 0,
         isHalfStarted: false,
         isEndOfferDeclined: false,
-        pendingSpeed: getPendingSpeedAfterSideChange(state),
     };
 }
 
@@ -108,7 +102,6 @@ export function applyScoreEdit(state: GameState, { inning, half, balls, strikes,
         balls,
         strikes,
         outs,
-        pendingSpeed: half === state.half ? state.pendingSpeed : getPendingSpeedAfterSideChange(state),
         batterIndex: isSameHalf && !isCountReset ? state.batterIndex : state.batterIndex + 1,
         isHalfStarted: (isSameHalf && state.isHalfStarted) || balls + strikes + outs > 0,
         isEndOfferDeclined: isSameHalf && state.isEndOfferDeclined,
