@@ -1,5 +1,5 @@
 import { computeSpeedStatistics, concatSpeedSeries, type SpeedStatistics } from './speedSeries';
-import type { GameSummary, PitchingLine } from './summary';
+import { findPitcherLine, type GameSummary, type PitchingLine } from './summary';
 import { addTotals, EMPTY_TOTALS, type PitchTotals } from './totals';
 import type { Game, GameKind, IsoDateTime } from './types';
 
@@ -27,8 +27,9 @@ function sumAppearances(appearances: Appearance[]): CareerTotals {
     return { ...totals, appearanceCount: appearances.length };
 }
 
-function findAppearance({ game, lines }: GameSummary, pitcherId: string): Appearance | null {
-    const line = lines.find((candidate) => candidate.pitcherId === pitcherId);
+function findAppearance(summary: GameSummary, pitcherId: string): Appearance | null {
+    const { game } = summary;
+    const line = findPitcherLine(summary, pitcherId);
     return line ? { game, line, startedAt: line.outings[0]?.startedAt ?? game.startedAt } : null;
 }
 

@@ -2,7 +2,7 @@ import { getRestStatus, type RestStatus } from './armCare/eligibility';
 import { formatLoad } from './armCare/restLabels';
 import { listRecentOutings, sumPitchCounts } from './armCare/workload';
 import { describePastDate, getLocalDate } from './localDates';
-import type { GameSummary } from './summary';
+import { findPitcherLine, type GameSummary } from './summary';
 import type { LocalDate, Pitcher } from './types';
 
 export interface RosterEntry {
@@ -27,7 +27,7 @@ function groupGamesByPitcher(summaries: GameSummary[]): Map<string, GameSummary[
 function describeLastGameDay(pitcher: Pitcher, games: GameSummary[], today: LocalDate): string {
     // The newest game need not hold the last outing: a line can have outs but no pitch, and an older game can be resumed.
     const lastStartTime = games
-        .flatMap(({ lines }) => lines.find((line) => line.pitcherId === pitcher.id)?.outings.at(-1)?.startedAt ?? [])
+        .flatMap((summary) => findPitcherLine(summary, pitcher.id)?.outings.at(-1)?.startedAt ?? [])
         .sort()
         .at(-1);
     const dates = pitcher.externalOutings.map(({ date }) => date);

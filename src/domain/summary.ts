@@ -66,6 +66,10 @@ export function summarizeGame(record: GameRecord): GameSummary {
     return { game: record.game, homeRuns, awayRuns, inningsPlayed: innings.length, lines: buildPitchingLines(record) };
 }
 
+export function findPitcherLine({ lines }: GameSummary, pitcherId: string): PitchingLine | undefined {
+    return lines.find((line) => line.pitcherId === pitcherId);
+}
+
 /** Comparator for `Array.prototype.sort`. */
 export function compareNewestFirst(a: { game: Game }, b: { game: Game }): number {
     if (a.game.startedAt === b.game.startedAt) return 0;

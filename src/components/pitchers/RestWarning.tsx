@@ -7,7 +7,7 @@ import type { Pitcher } from '@/domain/types';
 import { useGameSummaries } from '@/hooks/useGameSummaries';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/state/hooks';
-import { selectPitchers } from '@/state/pitchers/pitchersSlice';
+import { selectPitcher } from '@/state/pitchers/pitchersSlice';
 
 import { Callout } from '../common/Callout';
 import { UnreadableGameWarning } from './UnreadableGameWarning';
@@ -31,7 +31,7 @@ export function useRestWarnings(restContext: RestContext | undefined): (pitcher:
 /** Belongs beside the button that puts the pitcher in, where it cannot scroll out of view. */
 export function RestWarning({ pitcherId, restContext }: RestWarningProps): ReactElement | null {
     const getRestWarning = useRestWarnings(restContext);
-    const pitcher = useAppSelector(selectPitchers).find(({ id }) => id === pitcherId);
+    const pitcher = useAppSelector((state) => selectPitcher(state, pitcherId));
     const warning = pitcher && getRestWarning(pitcher);
     if (warning) return <Callout icon="sleep" message={warning} />;
     return restContext && pitcher?.armCare ? <UnreadableGameWarning /> : null;

@@ -1,5 +1,5 @@
 import { addLocalDays, getLocalDate } from '../localDates';
-import type { GameSummary } from '../summary';
+import { findPitcherLine, type GameSummary } from '../summary';
 import type { GameRecord, IsoDateTime, LocalDate, Pitcher, Sport } from '../types';
 import { getOutingProgress } from './outingProgress';
 import { getRestDays, getRestRule, getRestRuleForSport, type RestRule } from './rules';
@@ -89,7 +89,7 @@ export function getRestStatusForGame(
 /** Returns the rest of `pitcher` after their last day in `summary`, or null when no rule applies. */
 export function getGameRest(pitcher: Pitcher, summary: GameSummary, otherSummaries: GameSummary[]): GameRest | null {
     const rule = getRestRuleForSport(pitcher, summary.game.sport);
-    const line = summary.lines.find((candidate) => candidate.pitcherId === pitcher.id);
+    const line = findPitcherLine(summary, pitcher.id);
     const outing = line?.outings.at(-1);
     if (!rule || !line || !outing || summary.game.kind === 'bullpen') return null;
 

@@ -1,6 +1,6 @@
 import { addLocalDays, getDayStart, getLocalDate } from '../localDates';
 import type { Outing } from '../outings';
-import type { GameSummary } from '../summary';
+import { findPitcherLine, type GameSummary } from '../summary';
 import type { ExternalOuting, Game, GameKind, LocalDate, Pitcher, Sport } from '../types';
 import type { RestRule } from './rules';
 
@@ -37,9 +37,9 @@ export function listRecentOutings(pitcher: Pitcher, summaries: GameSummary[], la
     const isInWindow = ({ startedAt }: Outing): boolean => startedAt >= windowStart && startedAt < windowEnd;
 
     const outings = pitcher.externalOutings.map(convertExternalOuting).filter(isInWindow);
-    for (const { game, lines } of summaries) {
-        for (const outing of lines.find((line) => line.pitcherId === pitcher.id)?.outings ?? []) {
-            if (isInWindow(outing)) outings.push(createDatedOuting(outing, game));
+    for (const summary of summaries) {
+        for (const outing of findPitcherLine(summary, pitcher.id)?.outings ?? []) {
+            if (isInWindow(outing)) outings.push(createDatedOuting(outing, summary.game));
         }
     }
     return outings;

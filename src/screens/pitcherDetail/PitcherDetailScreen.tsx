@@ -19,7 +19,7 @@ import type { Pitcher } from '@/domain/types';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useGameSummaries } from '@/hooks/useGameSummaries';
 import { useToday } from '@/hooks/useNow';
-import { selectPitchers } from '@/state/pitchers/pitchersSlice';
+import { selectPitcher } from '@/state/pitchers/pitchersSlice';
 import { GRID_WIDTH } from '@/styles/metrics';
 
 import { AppearanceRow } from './AppearanceRow';
@@ -94,7 +94,7 @@ function PitcherDetail({ pitcher }: { pitcher: Pitcher }): ReactElement {
 
 export function PitcherDetailScreen(): ReactElement {
     const { pitcherId } = useLocalSearchParams<{ pitcherId: string }>();
-    const pitcher = useFocusedSelector(selectPitchers).find(({ id }) => id === pitcherId);
+    const pitcher = useFocusedSelector((state) => selectPitcher(state, pitcherId));
     if (pitcher) return <PitcherDetail pitcher={pitcher} />;
     return (
         <MissingContent

@@ -30,7 +30,7 @@ import { useSingleCall } from '@/hooks/useSingleCall';
 import { selectSavedGameCount } from '@/state/games/gameSelectors';
 import { startGame } from '@/state/games/gameThunks';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
-import { selectPitchers } from '@/state/pitchers/pitchersSlice';
+import { selectPitcher } from '@/state/pitchers/pitchersSlice';
 import { selectUnit } from '@/state/settings/settingsSlice';
 import { COLUMN_WIDTH, GRID_WIDTH } from '@/styles/metrics';
 
@@ -44,7 +44,7 @@ function SetupScreen({ kind }: { kind: GameKind }): ReactElement {
     const { isLocked, requestFeature } = usePremiumGate();
     const { setup, control, isLimitAutomatic, applyChoices, changeSport, markEdited, submitSetup } = useSetupForm(kind);
     const [isEditingDistance, setIsEditingDistance] = useState(false);
-    const armCare = useAppSelector(selectPitchers).find((pitcher) => pitcher.id === setup.startingPitcherId)?.armCare;
+    const armCare = useAppSelector((state) => selectPitcher(state, setup.startingPitcherId))?.armCare;
     const startRequest: FeatureRequest = { feature: 'unlimitedGames', savedGameCount: useAppSelector(selectSavedGameCount) };
     const isGame = kind === 'game';
     const restContext = isGame ? { sport: setup.sport } : undefined;

@@ -7,7 +7,7 @@ import { parseInteger } from '@/domain/textInput';
 import type { GameKind, GameSetup, Sport } from '@/domain/types';
 import { selectInitialSetup } from '@/state/games/setupDefaults';
 import { useAppStore } from '@/state/hooks';
-import { selectPitchersById } from '@/state/pitchers/pitchersSlice';
+import { selectPitcher } from '@/state/pitchers/pitchersSlice';
 
 interface NumberFields {
     inningsText: string;
@@ -39,8 +39,8 @@ export function useSetupForm(kind: GameKind): SetupForm {
     /** A limit that the user set for the last game stands. Otherwise the pitcher's daily max fills it in. */
     function getDefaultLimitText(candidate: GameSetup): string {
         if (hasUserLimit(candidate)) return String(candidate.pitchLimit);
-        if (kind === 'bullpen' || candidate.startingPitcherId === null) return '';
-        return String(getDailyPitchMax(selectPitchersById(store.getState())[candidate.startingPitcherId], candidate.sport) ?? '');
+        if (kind === 'bullpen') return '';
+        return String(getDailyPitchMax(selectPitcher(store.getState(), candidate.startingPitcherId), candidate.sport) ?? '');
     }
 
     const { control, setValue, handleSubmit } = useForm<NumberFields>({

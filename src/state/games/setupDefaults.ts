@@ -5,7 +5,7 @@ import type { GameKind, GameSetup, Sport } from '@/domain/types';
 import { DEFAULT_TEAM_COLORS } from '@/styles/teamColors';
 
 import { selectIsPremium } from '../entitlement/entitlementSlice';
-import { selectPitchersById } from '../pitchers/pitchersSlice';
+import { selectPitcher } from '../pitchers/pitchersSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { RootState } from '../store';
 import { selectLatestGame } from './gameSelectors';
@@ -34,11 +34,10 @@ export function getDefaultSetup(kind: GameKind, sport: Sport): GameSetup {
 /** Returns the setup of the last game of `kind` and `sport`, else the defaults. Without `sport`, the last one played applies. */
 export function selectInitialSetup(state: RootState, kind: GameKind, sport?: Sport): GameSetup {
     const setup: GameSetup = selectLatestGame(state, kind, sport) ?? getDefaultSetup(kind, sport ?? 'baseball');
-    const startingPitcher = setup.startingPitcherId === null ? undefined : selectPitchersById(state)[setup.startingPitcherId];
     return {
         ...setup,
         ...(isFeatureLocked({ feature: 'teamCustomization' }, selectIsPremium(state)) && DEFAULT_TEAMS),
-        startingPitcherId: startingPitcher?.id ?? null,
+        startingPitcherId: selectPitcher(state, setup.startingPitcherId)?.id ?? null,
         distanceM: getInitialDistanceM(selectSettings(state), `${kind}:${setup.sport}`),
     };
 }

@@ -51,6 +51,9 @@ export const pitchersReducer = pitchersSlice.reducer;
 
 const selectRoster = (state: RootState): Pitcher[] => state.pitchers;
 
+export const selectPitcher = (state: RootState, pitcherId: string | null): Pitcher | undefined =>
+    selectRoster(state).find(({ id }) => id === pitcherId);
+
 /** Sorted by name. */
 export const selectPitchers = createSelector([selectRoster], (pitchers): Pitcher[] =>
     [...pitchers].sort((a, b) => a.name.localeCompare(b.name)),
