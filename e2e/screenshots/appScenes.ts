@@ -74,6 +74,7 @@ export const APP_SCENES: Record<string, Scene> = {
     'pitchers-empty': { url: '/pitchers' },
     'pitchers-unreadable': { url: '/pitchers', rawEntries: { pitchers: '{' } },
     pitchers: { url: '/pitchers', data: SEASON },
+    'pitchers-rest-incomplete': { url: '/pitchers', data: SEASON, rawEntries: { 'game:damaged': '{' } },
     'pitchers-longest': { url: '/pitchers', data: LONG_FINAL },
     'pitchers-add-error': { url: '/pitchers', steps: ['Add pitcher', '11–12', 'Save'] },
     'pitchers-discard': { url: '/pitchers', steps: ['Add pitcher', '11–12', 'Close'] },
